@@ -1,0 +1,19 @@
+export interface Position {
+  lat: number;
+  lng: number;
+}
+
+const EARTH_RADIUS_KM = 6371.0088;
+const RADIANS = Math.PI / 180;
+
+/** Great-circle distance by the haversine formula. */
+export function distanceKm(from: Position, to: Position): number {
+  const haversine =
+    Math.sin(((to.lat - from.lat) * RADIANS) / 2) ** 2 +
+    Math.cos(from.lat * RADIANS) *
+      Math.cos(to.lat * RADIANS) *
+      Math.sin(((to.lng - from.lng) * RADIANS) / 2) ** 2;
+  return 2 * EARTH_RADIUS_KM * Math.asin(Math.sqrt(Math.min(1, haversine)));
+}
+
+export const formatDistance = (km: number) => `${km.toFixed(1)} km`;

@@ -1,0 +1,46 @@
+import pg from 'pg';
+
+export type Database = pg.Pool;
+export type Queryable = Pick<pg.ClientBase, 'query'>;
+
+const {DATE, TIMESTAMPTZ} = pg.types.builtins;
+const parseInstant: (value: string) => Date =
+  pg.types.getTypeParser(TIMESTAMPTZ);
+
+// Rows arrive in the API's own shape: dates as YYYY-MM-DD, instants as ISO 8601.
+const types = new pg.TypeOverrides();
+types.setTypeParser(DATE, value => value);
+types.setTypeParser(TIMESTAMPTZ, value => parseInstant(value).toISOString());
+
+export function openDatabase(url: string, options?: pg.PoolConfig): Database {
+  const pool = new pg.Pool({
+    connectionString: url,
+    connectionTimeoutMillis: 5000,
+    keepAlive: true,
+    types,
+    ...options,
+  });
+  // A lost connection fails its own query and is replaced; unheard, it would end the process.
+  pool.on('error', () => {});
+  pool.on('connect', client => client.on('error', () => {}));
+  return pool;
+}
+
+export async function inTransaction<Result>(
+  db: Database,
+  work: (client: pg.PoolClient) => Promise<Result>,
+): Promise<Result> {
+  const client = await db.connect();
+  let broken = false;
+  try {
+    await client.query('BEGIN');
+    const result = await work(client);
+    await client.query('COMMIT');
+    return result;
+  } catch (error) {
+    await client.query('ROLLBACK').catch(() => (broken = true));
+    throw error;
+  } finally {
+    client.release(broken);
+  }
+}

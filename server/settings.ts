@@ -1,0 +1,50 @@
+import {z} from 'zod';
+import {PlainError} from './PlainError';
+
+const wholeNumber = (min: number, max: number) => {
+  const error = `must be a whole number from ${min} to ${max}`;
+  return z.coerce.number(error).int(error).min(min, error).max(max, error);
+};
+
+export const port = wholeNumber(0, 65535);
+
+const commaList = z
+  .string()
+  .transform(list => list.split(/[\s,]+/).filter(Boolean))
+  .default([]);
+
+export const databaseSettings = z.object({
+  DATABASE_URL: z
+    .string('is required, such as postgresql://user:password@host/zhenhao')
+    .regex(
+      /^postgres(ql)?:\/\//,
+      'must look like postgresql://user:password@host/zhenhao',
+    ),
+});
+
+export const serverSettings = databaseSettings.extend({
+  PORT: port.default(3000),
+  GOOGLE_CLIENT_IDS: commaList,
+  APPLE_CLIENT_IDS: commaList,
+  LINE_CHANNEL_IDS: commaList,
+  RATE_LIMIT_PER_MINUTE: wholeNumber(1, 1e12).default(600),
+  TRUST_PROXY: wholeNumber(0, 10).default(0),
+});
+export type Settings = z.infer<typeof serverSettings>;
+
+/** Checks the environment against a schema. An empty value counts as unset. */
+export function readSettings<Schema extends z.ZodType>(
+  schema: Schema,
+  environment: Record<string, string | undefined> = process.env,
+): z.output<Schema> {
+  const given = Object.entries(environment).filter(([, value]) => value);
+  const result = schema.safeParse(Object.fromEntries(given));
+  if (!result.success) {
+    throw new PlainError(
+      result.error.issues
+        .map(issue => `${issue.path.join('.')} ${issue.message}.`)
+        .join('\n'),
+    );
+  }
+  return result.data;
+}

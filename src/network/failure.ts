@@ -1,0 +1,19 @@
+import {ApiError, type ErrorCode} from '../../domain/contract/errors';
+
+/** The server gave no answer, so the request may or may not have been carried out. */
+export class NoReplyError extends Error {
+  readonly code: 'offline' | 'timeout';
+
+  constructor(code: 'offline' | 'timeout') {
+    super(`No reply from the server (${code})`);
+    this.name = 'NoReplyError';
+    this.code = code;
+  }
+}
+
+export type Failure = ErrorCode | NoReplyError['code'];
+
+export const failureOf = (error: unknown): Failure =>
+  error instanceof ApiError || error instanceof NoReplyError
+    ? error.code
+    : 'internal';

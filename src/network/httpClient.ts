@@ -1,0 +1,52 @@
+import axios, {AxiosError, type CreateAxiosDefaults} from 'axios';
+import {
+  ApiError,
+  STATUS_OF_ERROR,
+  type ErrorCode,
+} from '../../domain/contract/errors';
+import type {Credentials} from './Backend';
+import {NoReplyError} from './failure';
+
+const TIMEOUT_MS = 10_000;
+
+export type HttpOptions = Pick<CreateAxiosDefaults, 'baseURL' | 'adapter'>;
+
+type ErrorReply = {error?: {code: ErrorCode; message: string}} | undefined;
+
+function translate({code, response}: AxiosError<ErrorReply>) {
+  // A success that is not JSON comes from a Wi-Fi portal, not from our server.
+  if (!response || response.status < 400) {
+    return new NoReplyError(
+      code === AxiosError.ETIMEDOUT ? 'timeout' : 'offline',
+    );
+  }
+  const refusal = response.data?.error;
+  return refusal && refusal.code in STATUS_OF_ERROR
+    ? new ApiError(refusal.code, refusal.message)
+    : new ApiError('internal', `The server answered ${response.status}`);
+}
+
+/** An axios client that sends the session's token and throws only the app's own errors. */
+export function createHttpClient(
+  options: HttpOptions,
+  credentials: Credentials | null,
+) {
+  const client = axios.create({
+    ...options,
+    timeout: TIMEOUT_MS,
+    responseType: 'json',
+    transitional: {silentJSONParsing: false, clarifyTimeoutError: true},
+    headers: credentials ? {Authorization: `Bearer ${credentials.token}`} : {},
+  });
+  client.interceptors.response.use(null, (error: unknown) => {
+    if (axios.isCancel(error) || !axios.isAxiosError<ErrorReply>(error)) {
+      throw error;
+    }
+    const failure = translate(error);
+    if (failure.code === 'unauthorized') {
+      credentials?.onRefused();
+    }
+    throw failure;
+  });
+  return client;
+}

@@ -1,0 +1,22 @@
+import {execFile} from 'node:child_process';
+import {mkdtemp, rm} from 'node:fs/promises';
+import {tmpdir} from 'node:os';
+import path from 'node:path';
+import {promisify} from 'node:util';
+import setUpDatabase from './setUpDatabase';
+import {afterRun} from './tearDown';
+
+const run = promisify(execFile);
+
+/** Builds the dev page once for the run, with React's warnings left in. */
+export default async function setUpBrowser() {
+  await setUpDatabase();
+  const folder = await mkdtemp(path.join(tmpdir(), 'zhenhao-page-'));
+  afterRun(() => rm(folder, {recursive: true}));
+  await run(
+    'npx',
+    ['vite', 'build', 'dev/browser', '--minify', 'false', '--outDir', folder],
+    {env: {...process.env, NODE_ENV: 'development'}},
+  );
+  process.env.TEST_PAGE = folder;
+}
