@@ -23,11 +23,14 @@ export const databaseSettings = z.object({
 });
 
 export const serverSettings = databaseSettings.extend({
+  DATABASE_TIMEOUT_MS: wholeNumber(100, 60_000).default(4000),
   PORT: port.default(3000),
+  LISTEN_HOST: z.string().optional(),
   GOOGLE_CLIENT_IDS: commaList,
   APPLE_CLIENT_IDS: commaList,
   LINE_CHANNEL_IDS: commaList,
-  RATE_LIMIT_PER_MINUTE: wholeNumber(1, 1e12).default(600),
+  // Guests are counted by address, and a carrier puts many phones behind one.
+  RATE_LIMIT_PER_MINUTE: wholeNumber(1, 1e12).default(6000),
   TRUST_PROXY: wholeNumber(0, 10).default(0),
 });
 export type Settings = z.infer<typeof serverSettings>;

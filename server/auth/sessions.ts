@@ -1,0 +1,83 @@
+import {randomBytes} from 'node:crypto';
+import type {IncomingMessage} from 'node:http';
+import {ApiError} from '../../domain/contract/errors';
+import {DAY_MS} from '../../domain/taiwanTime';
+import type {ServerContext} from '../context';
+import type {Queryable} from '../database/pool';
+import {sha256} from './sha256';
+
+/** Longer than the 90 days between visits on a chronic prescription. */
+const LIFETIME_MS = 180 * DAY_MS;
+
+type SessionStore = Pick<ServerContext, 'db' | 'now'>;
+type Request = Pick<IncomingMessage, 'headers'>;
+
+const expiryFrom = (now: Date) => new Date(now.getTime() + LIFETIME_MS);
+
+export const bearerTokenOf = ({headers}: Request) =>
+  /^Bearer +([\w-]{43})$/i.exec(headers.authorization ?? '')?.[1];
+
+const unauthorized = () => new ApiError('unauthorized', 'Sign in first.');
+
+/** Returns the new session's token, of which only a hash is kept. */
+export async function startSession(
+  client: Queryable,
+  userId: string,
+  now: Date,
+): Promise<string> {
+  const token = randomBytes(32).toString('base64url');
+  await client.query(
+    'INSERT INTO sessions (token_hash, user_id, expires_at) VALUES ($1, $2, $3)',
+    [sha256(token), userId, expiryFrom(now)],
+  );
+  return token;
+}
+
+/** Finds a live session's owner. Use extends the session, with one write a day at most. */
+export async function findSessionOwner(
+  {db, now}: SessionStore,
+  token: string,
+): Promise<string | undefined> {
+  const tokenHash = sha256(token);
+  const {
+    rows: [session],
+  } = await db.query<{userId: string; expiresAt: string}>({
+    name: 'find-session',
+    text: `SELECT user_id AS "userId", expires_at AS "expiresAt"
+           FROM sessions WHERE token_hash = $1`,
+    values: [tokenHash],
+  });
+  const timeLeft = session ? Date.parse(session.expiresAt) - +now() : 0;
+  if (timeLeft <= 0) {
+    return undefined;
+  }
+  if (timeLeft < LIFETIME_MS - DAY_MS) {
+    await db.query(
+      'UPDATE sessions SET expires_at = $2 WHERE token_hash = $1',
+      [tokenHash, expiryFrom(now())],
+    );
+  }
+  return session?.userId;
+}
+
+export async function userIdOf(
+  context: SessionStore,
+  request: Request,
+): Promise<string> {
+  const token = bearerTokenOf(request);
+  const userId = token && (await findSessionOwner(context, token));
+  if (!userId) {
+    throw unauthorized();
+  }
+  return userId;
+}
+
+export async function endSession({db, now}: SessionStore, request: Request) {
+  const {rowCount} = await db.query(
+    'DELETE FROM sessions WHERE token_hash = $1 AND expires_at > $2',
+    [sha256(bearerTokenOf(request) ?? ''), now()],
+  );
+  if (rowCount === 0) {
+    throw unauthorized();
+  }
+}
