@@ -1,6 +1,6 @@
 import {existsSync, readFileSync} from 'node:fs';
 import path from 'node:path';
-import {findDataFolder} from '../../dev/dataFolder';
+import {findDataFolder} from '../../scripts/dataFolder';
 
 export const dataFolder = findDataFolder();
 
