@@ -2,34 +2,49 @@ import express from 'express';
 import {authRoutes} from './auth/routes';
 import {startSweeping} from './auth/sweep';
 import type {ServerContext, ServerServices} from './context';
-import {openDatabase} from './database/pool';
+import {openDatabase, timeLimits} from './database/pool';
 import {openDirectory} from './facilities/directory';
-import {healthRoutes} from './health/routes';
+import {checkHealth} from './health/checkHealth';
 import {noSuchRoute, replyWithError} from './http/errors';
+import {forbidCaching, securityHeaders} from './http/headers';
+import {parseQuery, readBody} from './http/input';
+import {logRequests, withoutPersonalData} from './http/log';
+import {createRateLimits} from './http/rateLimits';
+import {markerRoutes} from './map/routes';
 
-const RESOURCES = [authRoutes];
+/** The busiest come first: Express spends a turn of the event loop on each router that it passes. */
+const RESOURCES = [markerRoutes, authRoutes];
+
+function createApp(context: ServerContext) {
+  const limits = createRateLimits(context);
+  const app = express();
+  app.disable('etag');
+  app.disable('x-powered-by');
+  app.set('query parser', parseQuery);
+  app.set('trust proxy', context.settings.TRUST_PROXY);
+
+  app.use(logRequests(context.log), securityHeaders, forbidCaching);
+  app.get('/health', checkHealth(context.db));
+  app.use(limits.everyRequest);
+  app.use('/feedback', limits.feedback);
+  app.use(readBody, ...RESOURCES.map(routes => routes(context)));
+  app.use(noSuchRoute, replyWithError(context.log));
+  return app;
+}
 
 export async function createApi(services: ServerServices) {
-  const {settings, log} = services;
-  const db = openDatabase(settings.DATABASE_URL);
+  const {DATABASE_URL, DATABASE_TIMEOUT_MS} = services.settings;
+  const log = withoutPersonalData(services.log);
+  const db = openDatabase(DATABASE_URL, timeLimits(DATABASE_TIMEOUT_MS));
   const directory = await openDirectory({db, log}).catch(async error => {
     await db.end();
     throw error;
   });
-  const context: ServerContext = {...services, db, directory};
+  const context: ServerContext = {...services, log, db, directory};
   const stopSweeping = await startSweeping(context);
 
-  const app = express();
-  app.use(
-    healthRoutes(context),
-    express.json(),
-    ...RESOURCES.map(routes => routes(context)),
-    noSuchRoute,
-    replyWithError(log),
-  );
-
   return {
-    app,
+    app: createApp(context),
     context,
     async close() {
       stopSweeping();

@@ -1,17 +1,23 @@
 /** Lost connections, refused logins, a missing database, exhausted resources, shutdowns, time-outs, deadlocks and a standby. */
-const AWAY_STATES = /^(08|28|3D|53|57|58|40|55P03|25P03|25006)/;
+const AWAY_STATES = /^(08(?!P01)|28|3D|53|57|58|40|55000|55P03|25P03|25006)/;
 
-const SOCKET_CALLS = ['connect', 'getaddrinfo', 'read', 'write'];
+const CONNECTING_CALLS = ['getaddrinfo', 'connect'];
+const LOST_SOCKET = /^(ECONNRESET|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENETUNREACH)$/;
 
 /** `pg` gives these no code. */
 const DRIVER_MESSAGES =
   /^(Connection terminated|timeout expired|timeout exceeded when trying to connect|Query read timeout|Client (has encountered a connection error|was closed) and is not queryable)/;
 
+/** The fields that errors from PostgreSQL and from sockets may carry. */
 export interface Fault {
   code?: string;
   message?: string;
   severity?: string;
+  routine?: string;
+  constraint?: string;
   syscall?: string;
+  address?: string;
+  port?: number;
   errors?: Fault[];
 }
 
@@ -24,7 +30,12 @@ export function faultOf(error: unknown): Fault {
 /** True when the fault lies in reaching PostgreSQL and not in the query, so that a retry can succeed. */
 export function isDatabaseAway(error: unknown): boolean {
   const {code = '', message = '', severity, syscall = ''} = faultOf(error);
-  return severity
-    ? AWAY_STATES.test(code)
-    : SOCKET_CALLS.includes(syscall) || DRIVER_MESSAGES.test(message);
+  if (severity) {
+    return AWAY_STATES.test(code);
+  }
+  return (
+    CONNECTING_CALLS.includes(syscall) ||
+    LOST_SOCKET.test(code) ||
+    DRIVER_MESSAGES.test(message)
+  );
 }

@@ -1,4 +1,5 @@
 import pg from 'pg';
+import {isDatabaseAway} from './isDatabaseAway';
 
 export type Database = pg.Pool;
 export type Queryable = Pick<pg.ClientBase, 'query'>;
@@ -26,6 +27,16 @@ export function openDatabase(url: string, options?: pg.PoolConfig): Database {
   return pool;
 }
 
+/** Pool options under which no query waits much longer than `ms`, even on a server that has gone silent. */
+export const timeLimits = (ms: number): pg.PoolConfig => ({
+  connectionTimeoutMillis: ms,
+  statement_timeout: ms,
+  // Later than PostgreSQL's own limit, which also stops the work.
+  query_timeout: ms * 1.1,
+  // Frees the locks of a process that was cut off in mid-transaction.
+  idle_in_transaction_session_timeout: ms * 2,
+});
+
 export async function inTransaction<Result>(
   db: Database,
   work: (client: pg.PoolClient) => Promise<Result>,
@@ -38,7 +49,11 @@ export async function inTransaction<Result>(
     await client.query('COMMIT');
     return result;
   } catch (error) {
-    await client.query('ROLLBACK').catch(() => (broken = true));
+    // A silent connection would keep ROLLBACK waiting too; closing it rolls back.
+    broken = isDatabaseAway(error);
+    if (!broken) {
+      await client.query('ROLLBACK').catch(() => (broken = true));
+    }
     throw error;
   } finally {
     client.release(broken);
