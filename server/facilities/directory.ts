@@ -1,0 +1,105 @@
+import type {Logger} from 'pino';
+import {
+  facilitySummary,
+  type Facility,
+  type FacilitySummary,
+} from '../../domain/contract/facility';
+import {
+  createSearchIndex,
+  type SearchIndex,
+} from '../../domain/search/searchIndex';
+import type {Queryable} from '../database/pool';
+import {loadChanges, type Changes, type Checkpoint} from './changes';
+
+const POLL_MS = 400;
+
+/** Every facility, held in the process and kept in step with PostgreSQL. */
+export interface Directory extends Pick<SearchIndex, 'search' | 'matching'> {
+  /** Also gives places that have closed down, as does `summaryOf`. */
+  find(id: string): Facility | undefined;
+  summaryOf(id: string): FacilitySummary | undefined;
+  /** Changes whenever a facility does. */
+  readonly version: number;
+  /** Catches up with everything committed before the call. */
+  refresh(): Promise<void>;
+  close(): Promise<void>;
+}
+
+const SUMMARY_FIELDS = facilitySummary.keyof().options;
+
+const summarise = (facility: Facility) =>
+  Object.fromEntries(
+    SUMMARY_FIELDS.map(field => [field, facility[field]]),
+  ) as FacilitySummary;
+
+export async function openDirectory({
+  db,
+  log,
+}: {
+  db: Queryable;
+  log: Logger;
+}): Promise<Directory> {
+  const facilities = new Map<string, Facility>();
+  let index = createSearchIndex([]);
+  let checkpoint: Checkpoint | undefined;
+  let version = 0;
+
+  function apply({changed, removedIds}: Changes) {
+    changed.forEach(facility => facilities.set(facility.id, facility));
+    removedIds.forEach(id => facilities.delete(id));
+    if (removedIds.length > 0 || !changed.every(index.replace)) {
+      index = createSearchIndex([...facilities.values()]);
+    }
+    version += Math.sign(changed.length + removedIds.length);
+  }
+
+  async function catchUp() {
+    const changes = await loadChanges(db, checkpoint);
+    apply(changes);
+    checkpoint = changes.checkpoint;
+  }
+
+  // One read at a time, so that an older one never overwrites a newer.
+  let reading = catchUp();
+  const refresh = () => (reading = reading.then(catchUp, catchUp));
+  await reading;
+
+  let closed = false;
+  let behind = false;
+  const timer = setTimeout(async () => {
+    try {
+      await refresh();
+      if (behind) {
+        log.info('The directory has caught up with the database');
+      }
+      behind = false;
+    } catch (error) {
+      if (!behind) {
+        log.warn({err: error}, 'The directory cannot follow the database');
+      }
+      behind = true;
+    }
+    if (!closed) {
+      timer.refresh();
+    }
+  }, POLL_MS).unref();
+
+  return {
+    find: id => facilities.get(id),
+    summaryOf(id) {
+      const facility = facilities.get(id);
+      return facility && summarise(facility);
+    },
+    search: (request, now) => index.search(request, now),
+    matching: (filters, now) => index.matching(filters, now),
+    get version() {
+      return version;
+    },
+    refresh,
+    async close() {
+      closed = true;
+      clearTimeout(timer);
+      await Promise.allSettled([reading]);
+    },
+  };
+}

@@ -1,0 +1,23 @@
+import type {QueueStatus} from '../../domain/contract/facility';
+import type {Queryable} from '../database/pool';
+
+/** The queues of those places that are online, by facility id. */
+export async function loadQueues(
+  db: Queryable,
+  facilityIds: string[],
+): Promise<Map<string, QueueStatus>> {
+  if (facilityIds.length === 0) {
+    return new Map();
+  }
+  const {rows} = await db.query<QueueStatus>({
+    name: 'load-queues',
+    text: `
+      SELECT facility_id AS "facilityId", session, now_serving AS "nowServing",
+             open, updated_at AS "updatedAt"
+      FROM queue_status
+      JOIN online_facilities ON online_facilities.id = facility_id
+      WHERE facility_id = ANY($1)`,
+    values: [facilityIds],
+  });
+  return new Map(rows.map(queue => [queue.facilityId, queue]));
+}

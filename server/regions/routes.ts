@@ -1,0 +1,69 @@
+import {Router} from 'express';
+import {ApiError} from '../../domain/contract/errors';
+import {regionCode} from '../../domain/contract/fields';
+import type {LiveListing, Region} from '../../domain/contract/region';
+import {REGION_CODES, REGIONS} from '../../domain/regions';
+import type {ServerContext} from '../context';
+import {loadQueues} from '../facilities/queues';
+import {createPhoneBookShelf} from './phoneBooks';
+
+function regionOf(code: string) {
+  const region = regionCode.safeParse(code).data;
+  if (!region) {
+    throw new ApiError('not_found', 'There is no such region');
+  }
+  return region;
+}
+
+export function regionRoutes({db, directory, now}: ServerContext): Router {
+  const router = Router();
+  const phoneBookOf = createPhoneBookShelf();
+
+  router.get('/regions', async (_request, response) => {
+    const {rows} = await db.query<Pick<Region, 'code'>>({
+      name: 'live-regions',
+      text: 'SELECT code FROM regions WHERE live',
+    });
+    const items: Region[] = REGION_CODES.map(code => ({
+      code,
+      ...REGIONS[code],
+      live: rows.some(row => row.code === code),
+    }));
+    response.json({items});
+  });
+
+  router.get('/regions/:code/phone-book', async (request, response) => {
+    const region = regionOf(request.params.code);
+    const book = phoneBookOf(region, directory.matching({region}, now()));
+    response
+      .type('json')
+      .vary('Accept-Encoding')
+      .set({ETag: book.etag, 'Cache-Control': 'no-cache'});
+    // Express's own check gives up on the `no-cache` that fetch adds to a conditional request.
+    if (request.get('If-None-Match')?.includes(book.etag)) {
+      response.status(304).end();
+    } else if (request.acceptsEncodings('gzip')) {
+      response.set('Content-Encoding', 'gzip').send(await book.gzipped);
+    } else {
+      response.send(book.json);
+    }
+  });
+
+  router.get('/regions/:code/live', async (request, response) => {
+    const listed = directory
+      .matching({region: regionOf(request.params.code)}, now())
+      .filter(facility => facility.listed);
+    const queues = await loadQueues(
+      db,
+      listed.map(facility => facility.id),
+    );
+    const items: LiveListing[] = listed.map(({id, bookingEnabled}) => ({
+      facilityId: id,
+      bookingEnabled,
+      queue: queues.get(id) ?? null,
+    }));
+    response.json({items});
+  });
+
+  return router;
+}
