@@ -8,6 +8,9 @@ import {
   uuid,
 } from './fields';
 
+/** Past and cancelled ones included. */
+export const MAX_APPOINTMENTS = 5000;
+
 export const slot = z.object({
   id: uuid,
   facilityId,

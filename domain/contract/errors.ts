@@ -18,6 +18,7 @@ export const STATUS_OF_ERROR = {
   self_member: 422,
   record_limit: 422,
   time_has_passed: 422,
+  appointment_cancelled: 422,
   too_many_requests: 429,
   internal: 500,
   database_away: 503,

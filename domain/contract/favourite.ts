@@ -21,4 +21,11 @@ export const pinsRequest = z.object({
     .array(facilityId)
     .max(MAX_FAVOURITES)
     .refine(ids => new Set(ids).size === ids.length, 'Holds an id twice'),
+  knownPins: z
+    .array(facilityId)
+    .max(MAX_PINS)
+    .optional()
+    .describe(
+      "The pins that the phone last saw. With it, another phone's changes since then are kept",
+    ),
 });

@@ -1,6 +1,7 @@
 import {z} from 'zod';
 import {regionCode, text, uuid} from './fields';
 
+export const MAX_FEEDBACK_MESSAGES = 1000;
 export const MAX_MESSAGE_LENGTH = 1000;
 export const MAX_FACILITY_NAME_LENGTH = 100;
 

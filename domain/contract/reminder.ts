@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import {facilitySummary} from './facility';
-import {facilityId, instant, text, uuid} from './fields';
+import {calendarDate, facilityId, instant, text, uuid} from './fields';
 
 export const REMINDER_TYPES = ['prescription', 'appointment', 'other'] as const;
 export const MAX_REMINDERS = 500;
@@ -18,6 +18,10 @@ export const reminderDraft = z.object({
   wallClock: z
     .string()
     .regex(/^\d{4}-\d\d-\d\dT([01]\d|2[0-3]):[0-5]\d$/)
+    .refine(
+      value => calendarDate.safeParse(value.slice(0, 10)).success,
+      'Must be a real date',
+    )
     .nullable()
     .default(null)
     .describe(

@@ -3,6 +3,9 @@ import {instant, uuid} from './fields';
 
 export const ENTRY_ML = {min: 1, max: 2000};
 export const MAX_ENTRIES_PER_BATCH = 500;
+export const MAX_ENTRIES_PER_REPLY = 50_000;
+/** In an account's lifetime, deleted entries included. */
+export const MAX_WATER_ENTRIES = 1_000_000;
 
 export const waterEntry = z.object({
   id: uuid,
