@@ -1,9 +1,14 @@
 import express from 'express';
+import {accountRoutes} from './account/routes';
+import {appointmentRoutes} from './appointments/routes';
 import {authRoutes} from './auth/routes';
 import {startSweeping} from './auth/sweep';
 import type {ServerContext, ServerServices} from './context';
 import {openDatabase, timeLimits} from './database/pool';
 import {openDirectory} from './facilities/directory';
+import {facilityRoutes} from './facilities/routes';
+import {favouriteRoutes} from './favourites/routes';
+import {feedbackRoutes} from './feedback/routes';
 import {checkHealth} from './health/checkHealth';
 import {noSuchRoute, replyWithError} from './http/errors';
 import {forbidCaching, securityHeaders} from './http/headers';
@@ -11,9 +16,25 @@ import {parseQuery, readBody} from './http/input';
 import {logRequests, withoutPersonalData} from './http/log';
 import {createRateLimits} from './http/rateLimits';
 import {markerRoutes} from './map/routes';
+import {memberRoutes} from './members/routes';
+import {regionRoutes} from './regions/routes';
+import {reminderRoutes} from './reminders/routes';
+import {waterRoutes} from './water/routes';
 
 /** The busiest come first: Express spends a turn of the event loop on each router that it passes. */
-const RESOURCES = [markerRoutes, authRoutes];
+const RESOURCES = [
+  facilityRoutes,
+  markerRoutes,
+  regionRoutes,
+  appointmentRoutes,
+  waterRoutes,
+  favouriteRoutes,
+  memberRoutes,
+  reminderRoutes,
+  accountRoutes,
+  authRoutes,
+  feedbackRoutes,
+];
 
 function createApp(context: ServerContext) {
   const limits = createRateLimits(context);
