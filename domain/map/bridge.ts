@@ -39,7 +39,7 @@ const toApp = z.discriminatedUnion('type', [
   z.object({type: z.literal('ready')}),
   z.object({type: z.literal('failed')}),
   z.object({type: z.literal('moved'), viewport}),
-  z.object({type: z.literal('picked'), id: facilityId}),
+  z.object({type: z.literal('picked'), id: facilityId.nullable()}),
 ]);
 export type ToApp = z.infer<typeof toApp>;
 
