@@ -1,3 +1,11 @@
-const {getDefaultConfig} = require('@react-native/metro-config');
+const path = require('node:path');
+const {getDefaultConfig, mergeConfig} = require('@react-native/metro-config');
 
-module.exports = getDefaultConfig(__dirname);
+const escaped = text => text.replace(/\W/g, '\\$&');
+const folder = name =>
+  new RegExp(`^${escaped(path.join(__dirname, name, '/'))}`);
+
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  // Built files, among them thousands of map tiles, which Metro would crawl and watch.
+  resolver: {blockList: ['.cache', 'dist', 'map/dist'].map(folder)},
+});

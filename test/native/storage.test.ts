@@ -1,0 +1,97 @@
+import {launch, nativeError} from './nativeModules';
+
+function start(modules) {
+  return {
+    native: launch({modules}),
+    storage: require('../../src/native/storage').storage,
+    tokenStore: require('../../src/native/tokenStore').tokenStore,
+  };
+}
+
+describe('storage', () => {
+  test('keeps, lists and removes values', async () => {
+    const {storage} = start();
+    await storage.setItem('region', '臺南市');
+    expect(await storage.getItem('region')).toBe('臺南市');
+    expect(await storage.getAllKeys()).toEqual(['region']);
+    await storage.removeItem('region');
+    expect(await storage.getItem('region')).toBeNull();
+  });
+
+  test('reports a full disk', async () => {
+    const {native, storage} = start();
+    native.RNAsyncStorage.setValues.mockRejectedValue(
+      new Error('disk is full'),
+    );
+    await expect(storage.setItem('water', '250')).rejects.toThrow(
+      'disk is full',
+    );
+  });
+});
+
+describe('the token', () => {
+  let native, storage, tokenStore;
+
+  beforeEach(async () => {
+    ({native, storage, tokenStore} = start());
+    await tokenStore.write('secret');
+  });
+
+  test('is only in the keychain, out of backups and behind no prompt', async () => {
+    expect(
+      native.RNKeychainManager.setGenericPasswordForOptions,
+    ).toHaveBeenCalledWith(
+      expect.objectContaining({
+        accessible: 'AccessibleAfterFirstUnlockThisDeviceOnly',
+        storage: 'KeystoreAESGCM_NoAuth',
+      }),
+      expect.any(String),
+      'secret',
+    );
+    expect(
+      JSON.stringify(native.RNAsyncStorage.setValues.mock.calls),
+    ).not.toContain('secret');
+    expect(await storage.getAllKeys()).toEqual([]);
+  });
+
+  test('survives a restart', async () => {
+    const {RNKeychainManager, RNAsyncStorage} = native;
+    const restarted = start({RNKeychainManager, RNAsyncStorage});
+    expect(await restarted.tokenStore.read()).toBe('secret');
+  });
+
+  test('does not survive a reinstall, though the keychain does', async () => {
+    const {RNKeychainManager} = native;
+    expect(await start({RNKeychainManager}).tokenStore.read()).toBeNull();
+    expect(RNKeychainManager.entries.size).toBe(0);
+  });
+
+  test('is gone once cleared', async () => {
+    await tokenStore.clear();
+    expect(native.RNKeychainManager.entries.size).toBe(0);
+    expect(await tokenStore.read()).toBeNull();
+  });
+
+  test('is never read again when the keychain failed to clear it', async () => {
+    native.RNKeychainManager.resetGenericPasswordForOptions.mockRejectedValueOnce(
+      nativeError('E_STORAGE_ACCESS_ERROR'),
+    );
+    await expect(tokenStore.clear()).rejects.toThrow('Native failure');
+    expect(await tokenStore.read()).toBeNull();
+  });
+
+  test('outlasts a failed read', async () => {
+    native.RNKeychainManager.getGenericPasswordForOptions.mockRejectedValueOnce(
+      nativeError('E_STORAGE_ACCESS_ERROR'),
+    );
+    await expect(tokenStore.read()).rejects.toThrow('Native failure');
+    expect(await tokenStore.read()).toBe('secret');
+  });
+
+  test('is not taken as stored when the keychain declines', async () => {
+    native.RNKeychainManager.setGenericPasswordForOptions.mockResolvedValue(
+      false,
+    );
+    await expect(tokenStore.write('other')).rejects.toThrow('did not store');
+  });
+});
