@@ -1,0 +1,13 @@
+<vector xmlns:android="http://schemas.android.com/apk/res/android"
+    android:width="96dp"
+    android:height="96dp"
+    android:viewportWidth="72"
+    android:viewportHeight="72">
+    <path
+        android:fillColor="@color/brand"
+        android:pathData="M16,0 h40 a16,16 0 0 1 16,16 v40 a16,16 0 0 1 -16,16 h-40 a16,16 0 0 1 -16,-16 v-40 a16,16 0 0 1 16,-16 Z" />
+    <path
+        android:fillColor="#FFFFFF"
+        android:fillType="evenOdd"
+        android:pathData="M36,10.5 C25.2,10.5 16.5,19.2 16.5,30 C16.5,42.5 28.2,53.6 36,62 C43.8,53.6 55.5,42.5 55.5,30 C55.5,19.2 46.8,10.5 36,10.5 Z M32.75,22.5 a3.25,3.25 0 0 1 6.5,0 v4.25 h4.25 a3.25,3.25 0 0 1 0,6.5 h-4.25 v4.25 a3.25,3.25 0 0 1 -6.5,0 v-4.25 h-4.25 a3.25,3.25 0 0 1 0,-6.5 h4.25 Z" />
+</vector>

@@ -1,0 +1,3 @@
+<resources>
+    <string name="app_name">診好找</string>
+</resources>
