@@ -1,0 +1,71 @@
+import type {Facility} from '../domain/contract/facility';
+import type {Queryable} from '../server/database/pool';
+import {nameFacility} from '../server/importer/names';
+
+export const SAMPLE_SOURCE = 'sample';
+export const SIMULATOR_SOURCE = 'simulator';
+
+export type MadeUpFacility = Omit<Facility, 'updatedAt'>;
+
+export type Site = Pick<
+  Facility,
+  'regionCode' | 'district' | 'street' | 'address' | 'lat' | 'lng'
+>;
+
+/** What a place is, wherever it stands. */
+export type Practice = Pick<Facility, 'type' | 'name'> &
+  Partial<MadeUpFacility>;
+
+export const madeUpFacility = (
+  given: Pick<Facility, 'id' | 'source'> & Site & Practice,
+): MadeUpFacility => ({
+  specialties: [],
+  phone: null,
+  phoneExtension: null,
+  hours: [],
+  usualWeek: null,
+  usualWeekNote: null,
+  usualWeekDate: null,
+  listed: false,
+  verified: false,
+  bookingEnabled: false,
+  closed: false,
+  hospitalLevel: null,
+  hasEmergencyRoom: false,
+  psychiatric: false,
+  stepFree: false,
+  registrationFee: null,
+  website: null,
+  sourceDate: null,
+  ...nameFacility(given),
+  ...given,
+});
+
+const columnOf = (field: string) =>
+  field.replace(/[A-Z]/g, letter => `_${letter.toLowerCase()}`);
+
+/** One statement, so either all of them are stored or none. */
+export async function insertFacilities(
+  db: Queryable,
+  facilities: MadeUpFacility[],
+) {
+  const fields = Object.keys(facilities[0]!) as (keyof MadeUpFacility)[];
+  const columns = fields.map(columnOf);
+  const rows = facilities.map(facility =>
+    Object.fromEntries(fields.map((field, i) => [columns[i], facility[field]])),
+  );
+  await db.query(
+    `INSERT INTO facilities (${columns})
+     SELECT ${columns} FROM json_populate_recordset(NULL::facilities, $1)
+     ON CONFLICT (id) DO NOTHING`,
+    [JSON.stringify(rows)],
+  );
+}
+
+/** Where the places in a database came from; empty before a directory is loaded. */
+export async function sourcesIn(db: Queryable) {
+  const {rows} = await db.query<{source: string}>(
+    'SELECT DISTINCT source FROM facilities',
+  );
+  return new Set(rows.map(({source}) => source));
+}
