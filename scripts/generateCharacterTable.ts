@@ -30,15 +30,16 @@ for (let code = FIRST_IDEOGRAPH; code <= LAST_IDEOGRAPH; code++) {
 
 const syllableLines = Object.keys(bySyllable)
   .sort()
-  .map(syllable => `  ${syllable}: '${bySyllable[syllable]}',`);
+  .map(syllable => `${syllable} ${bySyllable[syllable]}`);
 
 writeFileSync(
   path.join(__dirname, OUTPUT),
   `// Written by \`npm run characters\` from pinyin-pro (MIT) and OpenCC (Apache-2.0). Do not edit.
 
-export const CHARACTERS_BY_SYLLABLE: Record<string, string> = {
+/** Each line is a syllable, a space, and the characters read that way. */
+export const SYLLABLE_LINES = \`
 ${syllableLines.join('\n')}
-};
+\`;
 
 export const TRADITIONAL = '${traditional}';
 

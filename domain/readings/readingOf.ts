@@ -1,39 +1,40 @@
 import {CHARACTER_READINGS, WORD_READINGS} from '../vocabulary/readings';
-import {CHARACTERS_BY_SYLLABLE} from './characters.generated';
+import {SYLLABLE_LINES} from './characters.generated';
 
-const SYLLABLES = Object.entries(CHARACTERS_BY_SYLLABLE);
-const known = new Map<string, string[]>();
-
-/** Every reading of one character, the usual one first; none if it is not Chinese. */
-export function readingsOfCharacter(character: string): string[] {
-  let readings = known.get(character);
-  if (!readings) {
-    const listed =
-      CHARACTER_READINGS[character] ??
-      SYLLABLES.find(([, characters]) => characters.includes(character))?.[0];
-    if (!listed) {
-      return [];
-    }
-    readings = listed.split(' ');
-    known.set(character, readings);
+function lookUp(character: string): string | undefined {
+  const at = character > 'z' ? SYLLABLE_LINES.indexOf(character) : -1;
+  if (at < 0) {
+    return undefined;
   }
-  return readings;
+  const line = SYLLABLE_LINES.lastIndexOf('\n', at) + 1;
+  return SYLLABLE_LINES.slice(line, SYLLABLE_LINES.indexOf(' ', line));
 }
 
-/** One toneless pinyin syllable for each character, as read in a name. Anything else is itself. */
+const known = new Map<string, string>();
+
+function usualReading(character: string): string {
+  let reading = known.get(character);
+  if (!reading) {
+    const plain = character.normalize('NFKC');
+    reading = CHARACTER_READINGS[plain]?.split(' ')[0] ?? lookUp(plain);
+    if (!reading) {
+      return plain.toLowerCase();
+    }
+    known.set(character, reading);
+  }
+  return reading;
+}
+
+const WORDS = new Map(Object.entries(WORD_READINGS));
+
+/** One toneless pinyin syllable (ü is `v`) for each character, as read in a name. Anything else is itself. */
 export function readingOf(text: string): string[] {
   const characters = [...text];
-  const syllables: string[] = [];
+  const syllables = characters.map(usualReading);
   characters.forEach((character, index) => {
-    if (index < syllables.length) {
-      return;
-    }
-    const word = WORD_READINGS[character + characters[index + 1]];
+    const word = WORDS.get(character + (characters[index + 1] ?? ''));
     if (word) {
-      syllables.push(...word.split(' '));
-    } else {
-      const plain = character.normalize('NFKC');
-      syllables.push(readingsOfCharacter(plain)[0] ?? plain.toLowerCase());
+      syllables.splice(index, 2, ...word.split(' '));
     }
   });
   return syllables;

@@ -1,39 +1,114 @@
 import type {Facility} from '../contract/facility';
-import {PAGE_SIZE, type SearchFilters, type SearchRequest} from '../contract/search';
-import {distanceKm} from '../distance';
+import {
+  PAGE_SIZE,
+  type SearchFilters,
+  type SearchRequest,
+} from '../contract/search';
+import {distanceKm, type Position} from '../distance';
 import {isOpen} from '../hours';
+import {DEFAULT_REGION, REGIONS} from '../regions';
 import {taiwanTime} from '../taiwanTime';
+import {bestRows} from './bestRows';
+import {CATALOGUED_FIELDS, createCatalogue} from './catalogue';
+import {match} from './match';
+import {namesOf} from './names';
+import {createNearness} from './nearness';
+import {forEachRow} from './rowSet';
 
-export type SearchIndex = ReturnType<typeof createSearchIndex>;
+export interface SearchIndex {
+  /** One page: better matches first, then nearer ones. */
+  search(
+    request: SearchRequest,
+    now: Date,
+  ): {
+    hits: {facility: Facility; distanceKm: number | null}[];
+    hasMore: boolean;
+  };
+  /** Every match, in order of id. */
+  matching(filters: SearchFilters, now: Date): Facility[];
+  /** Swaps in a facility's new state. False when that takes a new index, as a new name does. */
+  replace(facility: Facility): boolean;
+}
 
-export function createSearchIndex(facilities: Facility[]) {
-  function matching(filters: SearchFilters, now: Date) {
-    const time = taiwanTime(now);
-    return facilities.filter(
-      place =>
-        !place.closed &&
-        (!filters.q || (place.name + place.address).includes(filters.q)) &&
-        (!filters.type || place.type === filters.type) &&
-        (!filters.region || place.regionCode === filters.region) &&
-        (!filters.specialty || place.specialties.includes(filters.specialty)) &&
-        (!filters.booking || place.bookingEnabled) &&
-        (!filters.verified || place.verified) &&
-        (!filters.emergency || (place.hasEmergencyRoom && !place.psychiatric)) &&
-        (!filters.openNow || isOpen(place, time)),
-    );
+const INDEXED_FIELDS = [...CATALOGUED_FIELDS, 'lat', 'lng', 'closed'];
+const indexedPart = (facility: Facility) =>
+  JSON.stringify(facility, INDEXED_FIELDS);
+
+const positionOf = ({
+  lat,
+  lng,
+}: {
+  lat?: number | null;
+  lng?: number | null;
+}): Position | null =>
+  typeof lat === 'number' && typeof lng === 'number' ? {lat, lng} : null;
+
+export function createSearchIndex(facilities: Facility[]): SearchIndex {
+  // In order of id, so that every process breaks a tie the same way.
+  const places = facilities
+    .filter(facility => !facility.closed)
+    .sort((a, b) => (a.id < b.id ? -1 : 1));
+  const rowOfId = new Map(places.map(({id}, row) => [id, row]));
+  const names = places.map(namesOf);
+  const catalogue = createCatalogue(
+    places.length,
+    field => places.map(place => place[field]),
+    field => names.map(name => name[field]),
+  );
+  const farnessFrom = createNearness(places);
+
+  /** The filters on what staff change, which are not indexed. */
+  function allowedBy({openNow, booking, verified}: SearchFilters, now: Date) {
+    const time = openNow && taiwanTime(now);
+    return (row: number) =>
+      (!booking || places[row]!.bookingEnabled) &&
+      (!verified || places[row]!.verified) &&
+      (!time || isOpen(places[row]!, time));
   }
-  function search({lat, lng, page = 1, ...filters}: SearchRequest, now: Date) {
-    const hits = matching(filters, now)
-      .map(facility => ({
-        facility,
-        distanceKm:
-          lat === undefined || lng === undefined || facility.lat === null || facility.lng === null
-            ? null
-            : distanceKm({lat, lng}, {lat: facility.lat, lng: facility.lng}),
-      }))
-      .sort((a, b) => (a.distanceKm ?? 1e9) - (b.distanceKm ?? 1e9));
-    const end = page * PAGE_SIZE;
-    return {hits: hits.slice(end - PAGE_SIZE, end), hasMore: hits.length > end};
-  }
-  return {search, matching, replace: (_facility: Facility) => false};
+
+  return {
+    search(request, now) {
+      const origin = positionOf(request);
+      const end = (request.page ?? 1) * PAGE_SIZE;
+      const rows = bestRows(
+        match(catalogue, request),
+        allowedBy(request, now),
+        farnessFrom(origin ?? REGIONS[request.region ?? DEFAULT_REGION]),
+        end + 1,
+      );
+      const hits = rows.slice(end - PAGE_SIZE, end).map(row => {
+        const facility = places[row]!;
+        const position = positionOf(facility);
+        return {
+          facility,
+          distanceKm: origin && position && distanceKm(origin, position),
+        };
+      });
+      return {hits, hasMore: rows.length > end};
+    },
+
+    matching(filters, now) {
+      const {candidates, costOf} = match(catalogue, filters);
+      const isAllowed = allowedBy(filters, now);
+      const found: Facility[] = [];
+      forEachRow(candidates, row => {
+        if (isAllowed(row) && costOf(row) < Infinity) {
+          found.push(places[row]!);
+        }
+      });
+      return found;
+    },
+
+    replace(facility) {
+      const row = rowOfId.get(facility.id);
+      if (row === undefined) {
+        return facility.closed;
+      }
+      const fits = indexedPart(places[row]!) === indexedPart(facility);
+      if (fits) {
+        places[row] = facility;
+      }
+      return fits;
+    },
+  };
 }

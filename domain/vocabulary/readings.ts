@@ -83,3 +83,17 @@ export const WORD_READINGS: Record<string, string> = {
   藥行: 'yao hang',
   人參: 'ren shen',
 };
+
+/** Forms seen on signs and registers that people type as the usual character. */
+export const VARIANT_CHARACTERS: Record<string, string> = {
+  㨗: '捷',
+  鷄: '雞',
+  舘: '館',
+  薬: '藥',
+  歯: '齒',
+  恵: '惠',
+  徳: '德',
+  菓: '果',
+  坂: '阪',
+  焿: '羹',
+};

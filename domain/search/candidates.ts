@@ -1,0 +1,28 @@
+import type {Catalogue} from './catalogue';
+import type {Step} from './query';
+import {addCommonRows, allRows, noRows, type RowSet} from './rowSet';
+import type {Term} from './term';
+
+/** The rows that hold something for every part of the query, in any order. No other row can match. */
+export function candidatesOf(
+  {size, by}: Catalogue,
+  steps: Step[][],
+  terms: Term[][],
+): RowSet {
+  const reaching = [allRows(size)];
+  const holding = noRows(size);
+  steps.forEach((options, from) => {
+    const rows = reaching[from]!;
+    for (const {characters, sounds, to} of options) {
+      by.character().rowsOf(characters, holding.fill(0));
+      if (sounds) {
+        by.sound().rowsOf(sounds, holding);
+      }
+      addCommonRows((reaching[to] ??= noRows(size)), rows, holding);
+    }
+    for (const term of terms[from]!) {
+      addCommonRows((reaching[term.to] ??= noRows(size)), rows, term.rows);
+    }
+  });
+  return steps.length > 0 ? reaching[steps.length]! : noRows(size);
+}

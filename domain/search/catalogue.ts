@@ -1,0 +1,116 @@
+import type {FacilitySummary} from '../contract/facility';
+import {toNational} from '../phone/numberingPlan';
+import {once} from '../readings/once';
+import {createDictionary} from './dictionary';
+import {englishNameWords, englishWordsIn, streetWords} from './ownWords';
+import {digitPairs} from './phoneTerms';
+import {Postings} from './postings';
+
+export const NAME_BREAK = ' ';
+
+export interface Names {
+  /** The folded names, with NAME_BREAK between them. */
+  names: string;
+  /** The sound of each character of `names`. */
+  sounds: string;
+  /** English abbreviations, with commas between them. */
+  aliasesEn: string;
+}
+
+/** A change to any other field leaves a catalogue valid. */
+export const CATALOGUED_FIELDS = [
+  'name',
+  'displayName',
+  'nameEn',
+  'type',
+  'specialties',
+  'regionCode',
+  'district',
+  'street',
+  'address',
+  'phone',
+  'hospitalLevel',
+  'hasEmergencyRoom',
+  'psychiatric',
+] as const;
+
+type Entry = Pick<FacilitySummary, (typeof CATALOGUED_FIELDS)[number]>;
+
+/** One field of every row. */
+export type ColumnOf<Row> = <Field extends keyof Row>(
+  field: Field,
+) => Row[Field][];
+
+export type Catalogue = ReturnType<typeof createCatalogue>;
+
+/** What the matcher knows of a list of places. Each part is built when first used. */
+export function createCatalogue(
+  size: number,
+  column: ColumnOf<Entry>,
+  nameColumn: ColumnOf<Names>,
+) {
+  const postingsOf = <Field extends keyof Entry>(
+    field: Field,
+    keysOf: (value: Entry[Field]) => ArrayLike<string>,
+  ) =>
+    once(() => {
+      const values = column(field);
+      return new Postings(size, row => keysOf(values[row]!));
+    });
+  const itself = (value: string | null) => (value ? [value] : []);
+
+  const names = once(() => nameColumn('names'));
+  const sounds = once(() => nameColumn('sounds'));
+  const phones = once(() =>
+    column('phone').map(phone => toNational(phone ?? '')),
+  );
+
+  const by = {
+    character: once(() => new Postings(size, row => names()[row]!)),
+    sound: once(() => new Postings(size, row => sounds()[row]!)),
+    type: postingsOf('type', itself),
+    specialty: postingsOf('specialties', specialties => specialties),
+    region: postingsOf('regionCode', itself),
+    district: postingsOf('district', itself),
+    street: postingsOf('street', itself),
+    englishWord: postingsOf('nameEn', englishWordsIn),
+    englishName: once(() => {
+      const types = column('type');
+      const namesEn = column('nameEn');
+      const aliases = nameColumn('aliasesEn');
+      return new Postings(size, row =>
+        types[row] === 'hospital'
+          ? [namesEn[row]!, ...aliases[row]!.split(',')]
+          : [],
+      );
+    }),
+    service: once(() => {
+      const hasRoom = column('hasEmergencyRoom');
+      const psychiatric = column('psychiatric');
+      return new Postings(size, row =>
+        hasRoom[row] && !psychiatric[row] ? ['emergency'] : [],
+      );
+    }),
+    digitPair: once(
+      () => new Postings(size, row => digitPairs(phones()[row]!)),
+    ),
+  };
+
+  return {
+    size,
+    by,
+    phones,
+    names,
+    sounds,
+    addresses: once(() => column('address')),
+    hospitalLevels: once(() => column('hospitalLevel')),
+    streets: once(() =>
+      createDictionary(by.street().keys().flatMap(streetWords)),
+    ),
+    englishNames: once(() =>
+      createDictionary(
+        englishNameWords(by.englishWord().keys(), by.englishName().keys()),
+      ),
+    ),
+  };
+}

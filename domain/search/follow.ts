@@ -1,0 +1,35 @@
+import type {Step} from './query';
+
+/** A run reaches position `to` of the query and `end` of the text, at the cost of its dearest step. */
+type OnRun = (to: number, end: number, cost: number) => void;
+
+/**
+ * Makes a function that follows the query from position `from` along a text from `start`,
+ * and reports every run, short or long, over which the two agree.
+ */
+export function follower(steps: Step[][], onRun: OnRun) {
+  return function follow(
+    text: string,
+    sounds: string,
+    from: number,
+    start: number,
+    cost = 0,
+  ) {
+    const options = steps[from]!;
+    const end = start + 1;
+    // Indexed, as this is the hottest loop and iterators are slow without a JIT.
+    for (let option = 0; option < options.length; option++) {
+      const step = options[option]!;
+      if (
+        step.characters.includes(text[start]!) ||
+        step.sounds.includes(sounds[start]!)
+      ) {
+        const dearest = step.cost > cost ? step.cost : cost;
+        onRun(step.to, end, dearest);
+        if (step.to < steps.length && end < text.length) {
+          follow(text, sounds, step.to, end, dearest);
+        }
+      }
+    }
+  };
+}

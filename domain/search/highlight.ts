@@ -1,0 +1,75 @@
+import {foldCharacter} from '../readings/fold';
+import {spell} from '../readings/sounds';
+import {COST} from './costs';
+import {follower} from './follow';
+import {
+  foldKeepingGaps,
+  isLetter,
+  isWordEdge,
+  readQuery,
+  stepsWithTypos,
+  type Query,
+} from './query';
+
+interface Run {
+  to: number;
+  start: number;
+  end: number;
+  cost: number;
+}
+
+/** Takes the query from left to right, each time with the run of the text that covers most of it. */
+function runsIn(shown: string, query: Query): Run[] {
+  const folded = foldKeepingGaps(shown);
+  const {sounds} = spell(shown);
+  const steps = stepsWithTypos(query);
+
+  function longestFrom(from: number) {
+    const runs: Run[] = [];
+    for (let start = 0; start < folded.text.length; start++) {
+      const follow = follower(steps, (to, end, cost) =>
+        runs.push({to, start, end, cost}),
+      );
+      follow(folded.text, sounds, from, start);
+    }
+    const isMeant = ({to, start, end, cost}: Run) =>
+      isLetter(folded.text[start])
+        ? isWordEdge(folded, start) &&
+          isWordEdge(query, from) &&
+          isWordEdge(query, to)
+        : end - start > 1 || cost === COST.plain || to - from === steps.length;
+    return runs
+      .filter(isMeant)
+      .sort((a, b) => b.to - a.to || a.cost - b.cost)[0];
+  }
+
+  const found: Run[] = [];
+  for (let from = 0; from < steps.length;) {
+    const run = longestFrom(from);
+    if (run) {
+      found.push(run);
+    }
+    from = run?.to ?? from + 1;
+  }
+  return found;
+}
+
+/** Splits a text into the parts that a query matches, however it was typed, and the rest. */
+export function highlight(text: string, typed: string) {
+  const query = readQuery(typed);
+  const runs = query ? runsIn(text, query) : [];
+  const parts: {text: string; matched: boolean}[] = [];
+  let at = 0;
+  for (const character of text) {
+    const next = at + foldCharacter(character).length;
+    const matched = runs.some(({start, end}) => start < next && at < end);
+    const last = parts[parts.length - 1];
+    if (last?.matched === matched) {
+      last.text += character;
+    } else {
+      parts.push({text: character, matched});
+    }
+    at = next;
+  }
+  return parts;
+}

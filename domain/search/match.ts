@@ -1,0 +1,74 @@
+import type {SearchFilters} from '../contract/search';
+import {addressTerms} from './addressTerms';
+import {candidatesOf} from './candidates';
+import type {Catalogue} from './catalogue';
+import {COST} from './costs';
+import {phoneTerms} from './phoneTerms';
+import {readQuery, stepsWithTypos} from './query';
+import {allRows, keepRows, type RowSet} from './rowSet';
+import {createScorer, type Scorer} from './scorer';
+import {isKind} from './term';
+import {specialtiesUnder} from './vocabulary';
+import {wordTerms} from './wordTerms';
+
+type Criteria = Pick<
+  SearchFilters,
+  'q' | 'type' | 'specialty' | 'region' | 'emergency'
+> & {district?: string};
+
+export interface Match extends Scorer {
+  /** The rows that pass the filters and are worth scoring. */
+  candidates: RowSet;
+}
+
+function matchText(catalogue: Catalogue, typed: string): Match {
+  const query = readQuery(typed);
+  if (!query) {
+    return {
+      candidates: allRows(catalogue.size),
+      floor: COST.plain,
+      costOf: () => COST.plain,
+    };
+  }
+  const words = wordTerms(query, catalogue);
+  const found = [
+    ...words,
+    ...addressTerms(query, catalogue, words),
+    ...phoneTerms(query, catalogue),
+  ];
+  const terms = query.steps.map((_, at) =>
+    found.filter(term => term.from === at),
+  );
+
+  // Nobody who types 牙醫 means 雅宜.
+  const kinds = words.filter(word => isKind(word) && word.cost === COST.plain);
+  const steps = stepsWithTypos(query, at =>
+    kinds.some(({from, to}) => from <= at && at < to),
+  );
+  return {
+    candidates: candidatesOf(catalogue, steps, terms),
+    ...createScorer(catalogue, {...query, steps}, terms),
+  };
+}
+
+/** The one matcher behind search, the map and the phone book. */
+export function match(catalogue: Catalogue, criteria: Criteria): Match {
+  const {by} = catalogue;
+  const result = matchText(catalogue, criteria.q ?? '');
+  for (const facet of ['type', 'region', 'district'] as const) {
+    const value = criteria[facet];
+    if (value) {
+      keepRows(result.candidates, by[facet]().rowsOf([value]));
+    }
+  }
+  if (criteria.specialty) {
+    keepRows(
+      result.candidates,
+      by.specialty().rowsOf(specialtiesUnder(criteria.specialty)),
+    );
+  }
+  if (criteria.emergency) {
+    keepRows(result.candidates, by.service().rowsOf(['emergency']));
+  }
+  return result;
+}

@@ -1,0 +1,108 @@
+import {fold} from '../readings/fold';
+import {once} from '../readings/once';
+import {spell} from '../readings/sounds';
+import {REGION_CODES, REGIONS} from '../regions';
+import {DISTRICTS} from '../vocabulary/districts';
+import {DISTRICT_WORDS, REGION_WORDS} from '../vocabulary/placeWords';
+import {
+  EMERGENCY_WORDS,
+  GENERAL_PRACTICE,
+  SPECIALTY_WORDS,
+  TYPE_WORDS,
+  type Synonyms,
+} from '../vocabulary/searchWords';
+import {SPECIALTIES} from '../vocabulary/specialties';
+import {COST} from './costs';
+import {createDictionary, type Meaning, type Word} from './dictionary';
+import {englishKey} from './tidy';
+
+const SPECIALTY_LIST = Object.entries(SPECIALTIES);
+
+/** A specialty, given by its name, label or English name, with those that are part of it. */
+export function specialtiesUnder(given: string): string[] {
+  const isGiven = (word?: string) => word && fold(word) === fold(given);
+  const [specialty] = (!SPECIALTIES[given] &&
+    SPECIALTY_LIST.find(([name, {label, nameEn}]) =>
+      [name, label, nameEn].some(isGiven),
+    )) || [given];
+  const parts = SPECIALTY_LIST.filter(([, {partOf}]) => partOf === specialty);
+  return [specialty, ...parts.map(([name]) => name)];
+}
+
+function wordsFor(
+  facet: Meaning['facet'],
+  values: string[],
+  lists: (Synonyms | undefined)[],
+  cost = COST.plain,
+): Word[] {
+  const meaning = {facet, values, cost};
+  const chinese = lists.flatMap(list => list?.zh?.split(' ') ?? []);
+  const english = lists.flatMap(list => list?.en?.split(', ') ?? []);
+  return [
+    ...chinese.map(word => ({...spell(word), meaning})),
+    ...english.map(word => ({text: englishKey(word), sounds: '', meaning})),
+  ].filter(word => word.text.length > 1);
+}
+
+const andPlurals = (words?: Synonyms) => [
+  words,
+  {
+    en: words?.en?.replace(/(\w)(?=,|$)/g, last =>
+      last === 'y' ? 'ies' : `${last}s`,
+    ),
+  },
+];
+
+function kindWords(): Word[] {
+  const specialties = SPECIALTY_LIST.flatMap(([name, {label, nameEn}]) => {
+    const lists = [
+      {zh: name, en: nameEn.replace(',', '')},
+      {zh: label},
+      ...andPlurals(SPECIALTY_WORDS[name]),
+    ];
+    const {specialty, standsInFor} = GENERAL_PRACTICE;
+    return [
+      ...wordsFor('specialty', specialtiesUnder(name), lists),
+      ...(standsInFor.includes(name)
+        ? wordsFor('specialty', [specialty], lists, COST.generalPractice)
+        : []),
+    ];
+  });
+  const types = Object.entries(TYPE_WORDS).flatMap(([type, words]) =>
+    wordsFor('type', [type], andPlurals(words)),
+  );
+  return [
+    ...types,
+    ...specialties,
+    ...wordsFor('service', ['emergency'], [EMERGENCY_WORDS]),
+  ];
+}
+
+const withAndWithoutEnding = (zh: string, en: string) => [
+  {zh, en},
+  {zh: zh.slice(0, -1), en: en.replace(/ \w+$/, '')},
+];
+
+const placeWords = (): Word[] =>
+  REGION_CODES.flatMap(code => [
+    ...wordsFor(
+      'region',
+      [code],
+      [
+        ...withAndWithoutEnding(REGIONS[code].name, REGIONS[code].nameEn),
+        REGION_WORDS[code],
+      ],
+    ),
+    ...Object.entries(DISTRICTS[code]).flatMap(([name, nameEn]) =>
+      wordsFor(
+        'district',
+        [name],
+        [...withAndWithoutEnding(name, nameEn), DISTRICT_WORDS[name]],
+      ),
+    ),
+  ]);
+
+/** The words for types, specialties and places. */
+export const vocabulary = once(() =>
+  createDictionary([...kindWords(), ...placeWords()]),
+);
