@@ -13,11 +13,17 @@ BEGIN
     -- The slot_within_capacity constraint refuses one too many.
     UPDATE slots SET booked = booked + 1 WHERE id = holds;
   END IF;
-  RETURN NULL;
+  RETURN NEW;
 END $$;
 
-CREATE TRIGGER count_booked_places
-AFTER INSERT OR DELETE OR UPDATE OF status, slot_id ON appointments
+CREATE TRIGGER count_added_or_deleted
+AFTER INSERT OR DELETE ON appointments
+FOR EACH ROW EXECUTE FUNCTION count_booked_places();
+
+-- BEFORE, so that it takes the slot ahead of the one_active_booking index, as a new booking does.
+-- Triggers fire in order of name, and this one must follow cancelled_is_final.
+CREATE TRIGGER count_changed
+BEFORE UPDATE OF status, slot_id ON appointments
 FOR EACH ROW EXECUTE FUNCTION count_booked_places();
 
 -- Skipping the row, where an error would undo the statement, lets the rest of a batch be confirmed.
