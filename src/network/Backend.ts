@@ -68,7 +68,8 @@ export interface Backend {
   favourites(): Promise<Favourite[]>;
   addFavourite(facilityId: string): Promise<void>;
   removeFavourite(facilityId: string): Promise<void>;
-  setPins(facilityIds: string[]): Promise<void>;
+  /** With `knownPins`, what another phone changed since then is kept. */
+  setPins(facilityIds: string[], knownPins?: string[]): Promise<void>;
 
   reminders(): Promise<Reminder[]>;
   saveReminder(id: string, draft: ReminderDraft): Promise<Reminder>;

@@ -58,7 +58,8 @@ export const httpBackend =
       favourites: () => list('/favourites'),
       addFavourite: id => send('PUT', path`/favourites/${id}`),
       removeFavourite: id => send('DELETE', path`/favourites/${id}`),
-      setPins: facilityIds => send('PUT', '/pins', {facilityIds}),
+      setPins: (facilityIds, knownPins) =>
+        send('PUT', '/pins', {facilityIds, knownPins}),
 
       reminders: () => list('/reminders'),
       saveReminder: (id, draft) => send('PUT', path`/reminders/${id}`, draft),

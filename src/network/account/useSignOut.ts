@@ -1,0 +1,34 @@
+import {useTranslation} from 'react-i18next';
+import {useConfirm} from '../../shared/messages/questions';
+import {useServices} from '../../shared/services';
+import {useProfile, useSession} from '../../shared/session/useSession';
+import {useUnsentWaterCount} from '../water/useUnsentWaterCount';
+import {providerOf} from './providerOf';
+
+/** Asks, then signs out. The device is cleared even when the server cannot be told. */
+export function useSignOut() {
+  const {t} = useTranslation();
+  const {identityProviders} = useServices();
+  const session = useSession();
+  const provider = providerOf(useProfile());
+  const confirm = useConfirm();
+  const count = useUnsentWaterCount();
+
+  return async () => {
+    const confirmed = await confirm({
+      title: t('account.signOut.question'),
+      message:
+        count > 0
+          ? t('account.signOut.unsent', {count})
+          : t('account.signOut.message'),
+      confirmLabel: t('account.signOut.action'),
+    });
+    if (confirmed) {
+      void Promise.allSettled([
+        session.backend.signOut(),
+        provider && identityProviders[provider]?.signOut(),
+      ]);
+      await session.end();
+    }
+  };
+}

@@ -1,0 +1,58 @@
+import {useIsFocused} from '@react-navigation/native';
+import {useQuery, useQueryClient} from '@tanstack/react-query';
+import {useEffect, useRef} from 'react';
+import {QUEUE_POLL_MS} from '../../../domain/queue';
+import {useOrigin} from '../../shared/hooks/useWhereabouts';
+import {useRegion} from '../../shared/redux/hooks';
+import {useSession} from '../../shared/session/useSession';
+import {SAVED_ON_DEVICE} from '../queryClient';
+
+export const NEARBY_COUNT = 5;
+
+/** The nearest clinics, and whether they were measured from the phone's position. */
+export function useNearbyClinics() {
+  const {backend} = useSession();
+  const queryClient = useQueryClient();
+  const region = useRegion();
+  const {lat, lng, isPosition, settled} = useOrigin();
+
+  // The key is saved with the reply, so the position stays out of it.
+  const query = useQuery({
+    ...SAVED_ON_DEVICE,
+    queryKey: ['nearby', region],
+    enabled: settled,
+    staleTime: 0,
+    refetchInterval: useIsFocused() && QUEUE_POLL_MS,
+    async queryFn({signal}) {
+      // From a position, the nearest clinic may be over the region's border.
+      const {items} = await backend.search(
+        {type: 'clinic', lat, lng, region: isPosition ? undefined : region},
+        signal,
+      );
+      const clinics = items.slice(0, NEARBY_COUNT).map(clinic => ({
+        ...clinic,
+        // Exact distances would give the position away too.
+        distanceKm:
+          clinic.distanceKm && Math.round(clinic.distanceKm * 10) / 10,
+      }));
+      return {clinics, isPosition};
+    },
+  });
+
+  const measuredFrom = useRef<{region: string; lat: number; lng: number}>(null);
+  useEffect(() => {
+    const before = measuredFrom.current;
+    measuredFrom.current = settled ? {region, lat, lng} : null;
+    if (
+      before?.region === region &&
+      (before.lat !== lat || before.lng !== lng)
+    ) {
+      const filter = {queryKey: ['nearby', region]};
+      void queryClient
+        .cancelQueries(filter)
+        .then(() => queryClient.refetchQueries(filter));
+    }
+  }, [region, lat, lng, settled, queryClient]);
+
+  return query;
+}

@@ -1,0 +1,4 @@
+import {usePersonalList} from '../usePersonalList';
+
+/** Every reminder, on or off. */
+export const useReminders = () => usePersonalList('reminders');

@@ -1,0 +1,7 @@
+import {createSlice} from '@reduxjs/toolkit';
+
+export const reminderMarksSlice = createSlice({
+  name: 'reminderMarks',
+  initialState: {},
+  reducers: {},
+});
