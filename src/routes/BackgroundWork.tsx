@@ -1,0 +1,15 @@
+import {useProfileSync} from '../network/account/useProfileSync';
+import {useReminderUpkeep} from '../network/reminders/useReminderUpkeep';
+import {useWaterSync} from '../network/water/useWaterSync';
+import {usePhoneBookUpkeep} from '../network/phoneBook/usePhoneBookUpkeep';
+import {useSignInOnExpiry} from './AccountGate';
+
+/** What goes on whichever screen is open. It sits with the tabs, which are always at the foot of the stack. */
+export function BackgroundWork() {
+  useSignInOnExpiry();
+  useProfileSync();
+  useWaterSync();
+  useReminderUpkeep();
+  usePhoneBookUpkeep();
+  return null;
+}

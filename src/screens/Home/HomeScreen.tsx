@@ -1,0 +1,55 @@
+import {useIsFocused, useScrollToTop} from '@react-navigation/native';
+import {useQueryClient} from '@tanstack/react-query';
+import {useRef} from 'react';
+import {RefreshControl, ScrollView, StatusBar, View} from 'react-native';
+import {Screen} from '../../components/Screen';
+import {SavedDataBanner} from '../../components/states/Failure';
+import {usePullToRefresh} from '../../shared/hooks/usePullToRefresh';
+import {GUTTER, themedStyles} from '../../styles/theme';
+import {AppointmentsSection} from './AppointmentsSection';
+import {FeaturedSection} from './FeaturedSection';
+import {Masthead} from './Masthead';
+import {NearbySection} from './NearbySection';
+import {ResumeCard} from './ResumeCard';
+import {WaterCard} from './WaterCard';
+
+/** Each card reads its own data, so it loads, fails and renders on its own. */
+export function HomeScreen() {
+  const styles = useStyles();
+  const queryClient = useQueryClient();
+  const refresh = () => queryClient.refetchQueries({type: 'active'});
+  const pull = usePullToRefresh(refresh);
+  const scroller = useRef<ScrollView>(null);
+  useScrollToTop(scroller);
+
+  return (
+    <Screen>
+      {useIsFocused() && <StatusBar barStyle="light-content" />}
+      <Masthead />
+      <ScrollView
+        ref={scroller}
+        refreshControl={<RefreshControl {...pull} />}
+        contentContainerStyle={styles.cards}>
+        <View style={styles.mastheadFoot} />
+        <WaterCard />
+        <ResumeCard />
+        <SavedDataBanner error={null} onRetry={refresh} />
+        <NearbySection />
+        <AppointmentsSection />
+        <FeaturedSection />
+      </ScrollView>
+    </Screen>
+  );
+}
+
+const useStyles = themedStyles(({colors}) => ({
+  cards: {gap: 10, paddingHorizontal: GUTTER, paddingBottom: 20},
+  mastheadFoot: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    height: 34,
+    backgroundColor: colors.masthead,
+  },
+}));

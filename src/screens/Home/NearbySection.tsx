@@ -1,0 +1,160 @@
+import {useNavigation} from '@react-navigation/native';
+import Clock from 'lucide-react-native/icons/clock';
+import Hospital from 'lucide-react-native/icons/hospital';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Siren from 'lucide-react-native/icons/siren';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import type {SearchHit} from '../../../domain/contract/search';
+import {formatDistance} from '../../../domain/distance';
+import {isOpen} from '../../../domain/hours';
+import {taiwanTime} from '../../../domain/taiwanTime';
+import {TextButton} from '../../components/Button';
+import {RowsCard} from '../../components/Card';
+import {FacilityRow} from '../../components/facility/FacilityRow';
+import {LiveTags} from '../../components/facility/LiveTags';
+import {OpenStatusText} from '../../components/facility/OpenStatusText';
+import {ListRow} from '../../components/ListRow';
+import {Section} from '../../components/Section';
+import {FailureRow} from '../../components/states/Failure';
+import {SkeletonRows} from '../../components/states/Loading';
+import {dotted, usePlaceWords} from '../../language/usePlaceWords';
+import {
+  NEARBY_COUNT,
+  useNearbyClinics,
+} from '../../network/facilities/useNearbyClinics';
+import {ROUTES} from '../../routes/names';
+import {useOpenTab} from '../../routes/useOpenTab';
+import {useCall} from '../../shared/hooks/useCall';
+import {useNow} from '../../shared/hooks/useNow';
+import {useRegionByPosition} from '../../shared/hooks/useRegionByPosition';
+import {useOrigin} from '../../shared/hooks/useWhereabouts';
+import {useRegion} from '../../shared/redux/hooks';
+import {useOnline} from '../../shared/services';
+
+export function NearbySection() {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const openTab = useOpenTab();
+  const online = useOnline();
+  const words = usePlaceWords();
+  const region = words.shortRegion(useRegion());
+  const {data, error, refetch} = useNearbyClinics();
+
+  return (
+    <Section
+      title={t('home.nearby.title')}
+      note={
+        data &&
+        (data.isPosition
+          ? t('home.nearby.fromPosition')
+          : t('home.nearby.fromCentre', {region}))
+      }
+      action={
+        <TextButton
+          label={t('home.nearby.map')}
+          onPress={() => openTab({screen: ROUTES.Map})}
+        />
+      }>
+      {data || error ? (
+        <RowsCard>
+          <Shortcuts />
+          {data?.clinics.map(clinic => (
+            <FacilityRow
+              key={clinic.id}
+              facility={clinic}
+              detail={dotted(
+                words.kind(clinic),
+                clinic.distanceKm !== null && formatDistance(clinic.distanceKm),
+              )}>
+              <OpenStatusText facility={clinic} />
+              <LiveTags
+                queue={clinic.queue}
+                bookingEnabled={clinic.bookingEnabled}
+              />
+            </FacilityRow>
+          ))}
+          {data?.clinics.length === 0 && (
+            <ListRow
+              icon={MapPin}
+              title={t('home.nearby.none')}
+              note={t('home.nearby.noneHint')}
+              onPress={() => navigation.navigate(ROUTES.RegionPicker)}
+            />
+          )}
+          {error && (online || !data) && (
+            <FailureRow error={error} onRetry={refetch} />
+          )}
+        </RowsCard>
+      ) : (
+        <SkeletonRows count={NEARBY_COUNT} height={words.english ? 115 : 95} />
+      )}
+      {data && <WhenNoneIsOpen clinics={data.clinics} />}
+    </Section>
+  );
+}
+
+function Shortcuts() {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {isPosition} = useOrigin();
+  const locating = useRegionByPosition();
+  return (
+    <View style={styles.shortcuts}>
+      <TextButton
+        icon={Clock}
+        label={t('home.nearby.openNow')}
+        onPress={() =>
+          navigation.navigate(ROUTES.Search, {type: 'clinic', openNow: 'true'})
+        }
+      />
+      {!isPosition && (
+        <TextButton
+          icon={LocateFixed}
+          label={t(
+            locating.isPending ? 'region.locating' : 'home.nearby.locate',
+          )}
+          disabled={locating.isPending}
+          onPress={() => locating.mutate()}
+        />
+      )}
+    </View>
+  );
+}
+
+function WhenNoneIsOpen({clinics}: {clinics: SearchHit[]}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {dial} = useCall();
+  const now = taiwanTime(useNow());
+  if (clinics.some(clinic => isOpen(clinic, now))) {
+    return null;
+  }
+  return (
+    <RowsCard>
+      <ListRow
+        icon={Hospital}
+        tone="blue"
+        title={t('home.nearby.emergencyRooms')}
+        onPress={() => navigation.navigate(ROUTES.Search, {emergency: 'true'})}
+      />
+      <ListRow
+        icon={Siren}
+        tone="danger"
+        title={t('home.nearby.emergency')}
+        note={t('home.nearby.emergencyHint')}
+        onPress={() => dial('119')}
+      />
+    </RowsCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  shortcuts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: 12,
+  },
+});
