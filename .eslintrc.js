@@ -56,7 +56,9 @@ module.exports = {
   },
   overrides: [
     {
-      files: ['*.ts', '*.tsx'],
+      files: ['*.ts', '*.tsx', '*.mts'],
+      parser: '@typescript-eslint/parser',
+      plugins: ['@typescript-eslint'],
       rules: {'@typescript-eslint/no-explicit-any': 'error'},
     },
     forbid(['domain/**'], TOOLING, APP, SERVER, NODE, {

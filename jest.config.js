@@ -74,6 +74,7 @@ module.exports = {
       ...onNode,
       displayName: 'browser',
       testMatch: ['<rootDir>/test/browser/**/*.test.ts'],
+      setupFilesAfterEnv: ['<rootDir>/test/support/browserMatchers.ts'],
       globalSetup: '<rootDir>/test/support/setUpBrowser.ts',
       globalTeardown: '<rootDir>/test/support/tearDown.ts',
     },

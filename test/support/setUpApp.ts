@@ -1,1 +1,6 @@
 import '@shopify/flash-list/jestSetup';
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
