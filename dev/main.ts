@@ -15,6 +15,7 @@ import {createDevIssuer} from './issuer';
 import {loadDirectory} from './loadDirectory';
 import {localDatabaseUrl} from './localDatabase';
 import {serveApp} from './serveApp';
+import {serveMap} from './serveMap';
 import {startSimulator} from './simulator/startSimulator';
 
 const HOST = '127.0.0.1';
@@ -25,6 +26,11 @@ const devSettings = serverSettings.extend({
 });
 
 const say = console.log;
+
+// Leaving through `exit` lets the map stop its child process.
+for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
+  process.on(signal, () => process.exit());
+}
 
 runCommand(async () => {
   const dataFolder = findDataFolder();
@@ -61,6 +67,7 @@ runCommand(async () => {
     now: () => new Date(),
     signingKeys: issuer.signingKeys,
   });
+  app.use('/map-page', serveMap(dataFolder, say));
   app.use(devRoutes(api.context, {issuer, simulator, isSample}), api.app);
   startUp.emit('ready');
 

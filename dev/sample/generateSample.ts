@@ -1,11 +1,12 @@
-import {REGION_CODES, type RegionCode} from '../../domain/regions';
+import {distanceKm} from '../../domain/distance';
+import {REGION_CODES, REGIONS, type RegionCode} from '../../domain/regions';
 import {
   madeUpFacility,
   SAMPLE_SOURCE,
   type MadeUpFacility,
   type Practice,
 } from '../madeUpFacility';
-import {createRandom, type Random, type Weighted} from '../random';
+import {createRandom, type Random} from '../random';
 import {clinic, healthCentre} from './clinics';
 import {districtHospital, hospital} from './hospitals';
 import {pharmacy} from './pharmacies';
@@ -23,15 +24,13 @@ const PLACES: Record<RegionCode, number> = {
 
 type Founder = (random: Random, village: Village) => Practice;
 
-const FOUNDERS: Weighted<Founder> = [
-  [clinic, 730],
-  [pharmacy, 255],
-  [hospital, 15],
-];
+const HOSPITAL_SHARE = 0.015;
+const PHARMACY_SHARE = 0.26;
 
 /** Town villages draw far more places than farmland, and a few are shopping streets. */
 const appeal = ({areaKm2}: Village, random: Random) =>
-  (Math.sqrt(areaKm2) / (1 + areaKm2 ** 2)) * random.pick([1, 1, 2, 2, 3, 6]);
+  (Math.sqrt(areaKm2) / (1 + 4 * areaKm2 ** 2)) *
+  random.pick([1, 1, 2, 2, 3, 6]);
 
 /** Every region gets an emergency room and every district a health centre; the rest go where the people are. */
 function planRegion(villages: Village[], size: number, random: Random) {
@@ -41,7 +40,13 @@ function planRegion(villages: Village[], size: number, random: Random) {
     village => [village, appeal(village, random)] as const,
   );
 
-  const plan: [Founder, Village][] = [[districtHospital, densestFirst[0]!]];
+  const towns = densestFirst.slice(0, Math.ceil(villages.length / 2));
+  const fromCentre = ({regionCode, bounds: [[lng, lat]]}: Village) =>
+    distanceKm(REGIONS[regionCode], {lat, lng});
+  const seat = towns.reduce((a, b) => (fromCentre(b) < fromCentre(a) ? b : a));
+  const townsByAppeal = byAppeal.filter(([village]) => towns.includes(village));
+
+  const plan: [Founder, Village][] = [[districtHospital, seat]];
   for (const name of districts) {
     plan.push([
       healthCentre,
@@ -49,7 +54,14 @@ function planRegion(villages: Village[], size: number, random: Random) {
     ]);
   }
   while (plan.length < size) {
-    plan.push([random.weighted(FOUNDERS), random.weighted(byAppeal)]);
+    plan.push(
+      random.chance(HOSPITAL_SHARE)
+        ? [hospital, random.weighted(townsByAppeal)]
+        : [
+            random.chance(PHARMACY_SHARE) ? pharmacy : clinic,
+            random.weighted(byAppeal),
+          ],
+    );
   }
   return plan;
 }
@@ -58,7 +70,7 @@ function planRegion(villages: Village[], size: number, random: Random) {
 export function generateSample(regions = REGION_CODES): MadeUpFacility[] {
   const random = createRandom('sample');
   const nextPhone = createPhoneExchange(random);
-  const villages = readVillages();
+  const villages = readVillages(regions);
   const namesTaken = new Set<string>();
 
   /** A name recurs only in another city or county. */
@@ -77,7 +89,7 @@ export function generateSample(regions = REGION_CODES): MadeUpFacility[] {
       planRegion(
         villages.filter(village => village.regionCode === code),
         PLACES[code],
-        random,
+        createRandom(code),
       ),
     )
     .map(([founder, village], index) => {

@@ -22,7 +22,7 @@ const ENDINGS: Weighted<string> = [
 
 const chainBranch = (random: Random, village: Village): Practice => ({
   type: 'pharmacy',
-  name: `${random.pick(PHARMACY_CHAINS)}${inDistrict(neighbourhood)(random, village)}藥局`,
+  name: `${random.pick(PHARMACY_CHAINS)}${neighbourhood(random, village)}藥局`,
   usualWeek: WHOLE_WEEK,
   stepFree: random.chance(0.6),
 });

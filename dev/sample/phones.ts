@@ -1,6 +1,6 @@
 import {toE164} from '../../domain/phone/numberingPlan';
 import type {RegionCode} from '../../domain/regions';
-import {createRandom, type Random} from '../random';
+import type {Random} from '../random';
 
 /** The area code and first digits. A district shares each `d`; each `#` is the line's own. */
 const NUMBER_PATTERNS: Record<RegionCode, string> = {
@@ -33,11 +33,14 @@ const WUQIU_PATTERN = '08266####';
 /** Hands out landline numbers, never the same one twice. */
 export function createPhoneExchange(random: Random) {
   const taken = new Set<string>();
+  const patterns: Record<string, string> = {};
   return (regionCode: RegionCode, district: string): string => {
-    const ofDistrict = createRandom(regionCode + district);
-    const pattern = (
-      district === '烏坵鄉' ? WUQIU_PATTERN : NUMBER_PATTERNS[regionCode]
-    ).replace(/d/g, () => String(ofDistrict.int(2, 9)));
+    const shape =
+      district === '烏坵鄉' ? WUQIU_PATTERN : NUMBER_PATTERNS[regionCode];
+    const pattern = (patterns[regionCode + district] ??= shape.replace(
+      /d/g,
+      () => String(random.int(2, 9)),
+    ));
     for (;;) {
       const number = pattern.replace(/#/g, () => String(random.int(0, 9)));
       if (!taken.has(number)) {

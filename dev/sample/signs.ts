@@ -4,16 +4,19 @@ import {
   AUSPICIOUS_ENDS,
   AUSPICIOUS_STARTS,
   FAMILY_NAMES,
-  GIVEN_NAME_ENDS,
-  GIVEN_NAME_STARTS,
+  MEN,
+  WOMEN,
 } from './words';
 
 /** Makes the part of a name that comes before 診所 or 藥局. */
 export type Sign = (random: Random, village: Village) => string;
 
-export const auspicious: Sign = random => {
-  const start = random.pick(AUSPICIOUS_STARTS);
-  return start + random.pick(AUSPICIOUS_ENDS.filter(end => end !== start));
+export const auspicious: Sign = (random, village) => {
+  const [start, end] = [
+    random.pick(AUSPICIOUS_STARTS),
+    random.pick(AUSPICIOUS_ENDS),
+  ];
+  return start === end ? auspicious(random, village) : start + end;
 };
 
 export const herbalHall: Sign = (random, village) =>
@@ -22,7 +25,9 @@ export const herbalHall: Sign = (random, village) =>
 export const familyName: Sign = random => random.pick(FAMILY_NAMES);
 
 export const fullName: Sign = random =>
-  [FAMILY_NAMES, GIVEN_NAME_STARTS, GIVEN_NAME_ENDS].map(random.pick).join('');
+  [FAMILY_NAMES, ...(random.chance(0.8) ? MEN : WOMEN)]
+    .map(random.pick)
+    .join('');
 
 export const neighbourhood: Sign = (_, village) => shortPlaceName(village.name);
 

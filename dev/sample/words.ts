@@ -6,12 +6,12 @@ export const FAMILY_NAMES = [
   ...'洪郭邱曾廖賴徐周葉蘇莊呂江何蕭羅高潘簡朱鍾游彭詹胡施沈余盧梁趙顏柯翁魏孫戴范方宋鄧杜傅侯曹薛丁卓阮馬董温唐藍石蔣古紀姚連馮歐程湯田康姜白汪鄒尤巫鐘涂龔嚴韓',
 ];
 
-export const GIVEN_NAME_STARTS = [
-  ...'志俊建文家宗明國柏彥冠信政世永正育嘉承哲博智振瑞金榮昭啟秉景淑雅怡佳惠美',
+/** The first and second characters of men's given names, and of women's. */
+export const MEN = [
+  [...'志俊建文家宗明國柏彥冠信政世永正育嘉承哲博智振瑞榮昭啟秉景'],
+  [...'宏豪偉賢銘廷霖翰儒毅仁德祥輝隆峰源昌達民華勳麟璋成揚'],
 ];
-export const GIVEN_NAME_ENDS = [
-  ...'宏豪偉賢銘廷霖翰儒毅仁德祥輝隆峰源昌達民華勳麟璋成揚芬玲君慧如文',
-];
+export const WOMEN = [[...'淑雅怡佳惠美佩靜欣郁'], [...'芬玲君慧如婷華儀蓉萍']];
 
 /** A start and an end make an auspicious name, such as 永安 or 德馨. */
 export const AUSPICIOUS_STARTS = [
@@ -44,7 +44,7 @@ export const MIND_NAMES = words(`
 
 /** Invented. */
 export const PHARMACY_CHAINS = words(`
-  青禾 好晴天 康鄰 小橘 安厝 藥好家 綠芽 福滿多
+  青禾 晴厝 鄰光 小橘 安厝 藥好家 綠芽 福滿多
 `);
 
 /** Invented: no hospital in Taiwan goes by one of these. */

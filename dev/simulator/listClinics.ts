@@ -15,7 +15,7 @@ import {allNightClinics, LIVE_REGIONS} from './allNightClinics';
 import {publishNews} from './news';
 
 const NEAR_THE_CENTRE = 12;
-const ONE_IN_ELSEWHERE = 50;
+const ONE_IN_ELSEWHERE = 80;
 
 type Candidate = Pick<Facility, 'id' | 'source'> &
   Position & {usualWeek: number};
@@ -46,7 +46,7 @@ async function chooseClinics(db: Queryable, region: RegionCode) {
   return rows
     .sort((a, b) => distanceKm(centre, a) - distanceKm(centre, b))
     .filter((_, rank) =>
-      rank < NEAR_THE_CENTRE ? rank % 3 !== 1 : rank % ONE_IN_ELSEWHERE === 0,
+      rank < NEAR_THE_CENTRE ? rank % 3 < 2 : rank % ONE_IN_ELSEWHERE === 0,
     );
 }
 

@@ -13,14 +13,9 @@ export async function addSlots(
   await db.query(
     `INSERT INTO slots (facility_id, starts_at, ends_at, capacity)
      SELECT $1, start, start + $3 * interval '1 millisecond', $4
-     FROM unnest($2::timestamptz[]) AS start
+     FROM unnest($2::bigint[]) AS ms, to_timestamp(ms / 1000) AS start
      WHERE start NOT IN (SELECT starts_at FROM slots WHERE facility_id = $1)`,
-    [
-      clinic.id,
-      starts.map(start => new Date(start)),
-      SLOT_MS,
-      habitsOf(clinic).capacity,
-    ],
+    [clinic.id, starts, SLOT_MS, habitsOf(clinic).capacity],
   );
 }
 
