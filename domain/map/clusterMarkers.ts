@@ -1,4 +1,4 @@
-import type {FacilitySummary} from '../contract/facility';
+import {FACILITY_TYPES, type FacilitySummary} from '../contract/facility';
 import type {Marker} from '../contract/markers';
 import type {Position} from '../distance';
 import {MAX_ZOOM, pointsPerDegree, type Viewport} from './viewport';
@@ -82,6 +82,10 @@ function markerOf(group: Group): Marker {
     lat: rounded(group.lat),
     lng: rounded(group.lng),
     count: group.places.length,
+    type:
+      FACILITY_TYPES.find(type =>
+        group.places.every(place => place.type === type),
+      ) ?? null,
     places: inseparable
       ? group.places.map(({id, type, displayName}) => ({
           id,

@@ -4,13 +4,12 @@ import type {LabelledMarker} from '../../domain/map/bridge';
 
 const ICONS = {clinic: Stethoscope, pharmacy: Pill, hospital: Hospital};
 
-function buttonFor({count, places, label}: LabelledMarker) {
-  const only = count === 1 ? places[0] : undefined;
+function buttonFor({count, type, label}: LabelledMarker) {
   const face = document.createElement('span');
-  face.style.setProperty('--colour', `var(--${only?.type ?? 'cluster'})`);
+  face.style.setProperty('--colour', `var(--${type ?? 'cluster'})`);
   face.append(
-    only
-      ? createElement(ICONS[only.type], {'aria-hidden': 'true'})
+    type && count === 1
+      ? createElement(ICONS[type], {'aria-hidden': 'true'})
       : String(count),
   );
 

@@ -2,6 +2,7 @@ import {readFileSync} from 'node:fs';
 import {geoPath} from 'd3-geo';
 import {feature, merge, mesh, neighbors} from 'topojson-client';
 import type {MultiPolygon, Polygon, Topology} from 'topojson-specification';
+import {REGIONS} from '../../../domain/regions';
 import type {MapContent, MapFeature} from './types';
 
 type Names = Record<string, string>;
@@ -21,7 +22,11 @@ const borders = (areas: Areas, level: number, minZoom: number): MapFeature => ({
   properties: {admin_level: level},
 });
 
-const labels = (areas: Areas, field: string, kind: string, minZoom: number) =>
+const labels = (
+  areas: Areas,
+  minZoom: number,
+  describe: (names: Names) => MapFeature['properties'],
+) =>
   areas.geometries.map((area): MapFeature => ({
     layer: 'place',
     minZoom,
@@ -29,12 +34,32 @@ const labels = (areas: Areas, field: string, kind: string, minZoom: number) =>
       type: 'Point',
       coordinates: geoPath().centroid(feature(atlas, area)),
     },
-    properties: {
-      class: kind,
-      name: area.properties?.[`${field}NAME`],
-      name_en: area.properties?.[`${field}ENG`],
-    },
+    properties: describe(area.properties ?? {}),
   }));
+
+/** Named as in the rest of the app, whose list starts with the largest cities. */
+function county({COUNTYNAME}: Names) {
+  const regions = Object.values(REGIONS);
+  const name = COUNTYNAME?.replace('台', '臺');
+  const rank = regions.findIndex(region => region.name === name);
+  return {class: 'city', name, name_en: regions[rank]?.nameEn, rank: rank + 1};
+}
+
+const district = ({TOWNNAME, TOWNENG}: Names) => ({
+  class: 'town',
+  name: TOWNNAME,
+  name_en: TOWNENG?.replace(
+    /(?<!North|South|East|West|Central) (District|Township)$/,
+    '',
+  ),
+});
+
+const village = ({VILLNAME, VILLENG}: Names) => ({
+  class: 'village',
+  // The source puts rare characters in brackets.
+  name: VILLNAME?.replace(/[[\]]/g, ''),
+  name_en: VILLENG,
+});
 
 /** A small number for each area that none of its neighbours has. */
 function colourApart({geometries}: Areas): number[] {
@@ -64,9 +89,9 @@ function tints(areas: Areas, kind: string, minZoom: number): MapFeature[] {
 export const administrativeFeatures = (): MapFeature[] => [
   borders(counties, 4, 5),
   borders(towns, 7, 9),
-  ...labels(counties, 'COUNTY', 'city', 5),
-  ...labels(towns, 'TOWN', 'town', 9),
-  ...labels(villages, 'VILL', 'village', 12),
+  ...labels(counties, 5, county),
+  ...labels(towns, 9, district),
+  ...labels(villages, 12, village),
 ];
 
 /** With no streets to draw, districts and villages are tinted as in a printed atlas. */
@@ -75,7 +100,8 @@ export const baseContent = (): MapContent => ({
     rings.slice(0, 1),
   ),
   features: [
-    ...tints(towns, 'suburb', 5),
+    ...tints(counties, 'suburb', 5),
+    ...tints(towns, 'suburb', 9),
     ...tints(villages, 'neighbourhood', 11),
     borders(villages, 9, 11),
     ...administrativeFeatures(),

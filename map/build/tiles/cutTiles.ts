@@ -2,7 +2,11 @@ import type {Position} from 'geojson';
 import GeoJSONVT, {type LegacyFeature, type LegacyTile} from 'geojson-vt';
 import {fromGeojsonVt} from 'vt-pbf';
 import {MIN_ZOOM} from '../../../domain/map/viewport';
+import {finderOf} from './featureFinder';
 import type {MapContent, MapFeature, Tile} from './types';
+
+/** geojson-vt keeps all that it cuts. From this zoom each block has its own index, which is then let go. */
+const BLOCK_ZOOM = 9;
 
 // Short of the date line, where geojson-vt would wrap it round.
 const WORLD = [
@@ -65,7 +69,9 @@ const joinAlike = (features: LegacyFeature[]) =>
       : first;
   });
 
-function cutterOf(features: MapFeature[], maxZoom: number) {
+type Cutter = (z: number, x: number, y: number) => Record<string, LegacyTile>;
+
+function cutterOf(features: MapFeature[], maxZoom: number): Cutter {
   const layers = groupBy(features, ({layer}) => layer).map(inLayer => ({
     name: inLayer[0].layer,
     parts: groupBy(inLayer, ({minZoom}) => minZoom).map(part => ({
@@ -73,7 +79,7 @@ function cutterOf(features: MapFeature[], maxZoom: number) {
       index: indexOf(part, maxZoom),
     })),
   }));
-  return (z: number, x: number, y: number) => {
+  return (z, x, y) => {
     const tile: Record<string, LegacyTile> = {};
     for (const {name, parts} of layers) {
       const found = parts
@@ -95,13 +101,21 @@ export const openSeaTile = () =>
 
 /** Every tile that holds more than open sea. */
 export function cutTiles({coasts, features, maxZoom}: MapContent) {
-  const cut = cutterOf([oceanAround(coasts), ...features], maxZoom);
+  const everything = [oceanAround(coasts), ...features];
+  const featuresNear = finderOf(everything);
   const land = new GeoJSONVT(
     {type: 'MultiPolygon', coordinates: coasts.map(coast => [coast])},
     {maxZoom, tolerance: 0},
   );
 
-  function* within(z: number, x: number, y: number): Generator<Tile> {
+  function* within(
+    z: number,
+    x: number,
+    y: number,
+    outerCut: Cutter,
+  ): Generator<Tile> {
+    const cut =
+      z === BLOCK_ZOOM ? cutterOf(featuresNear(z, x, y), maxZoom) : outerCut;
     const layers = cut(z, x, y);
     if (!land.getTile(z, x, y)?.features.length && !layers.transportation) {
       return;
@@ -110,8 +124,9 @@ export function cutTiles({coasts, features, maxZoom}: MapContent) {
       yield {z, x, y, bytes: encode(layers)};
     }
     for (let quarter = 0; z < maxZoom && quarter < 4; quarter++) {
-      yield* within(z + 1, x * 2 + (quarter & 1), y * 2 + (quarter >> 1));
+      yield* within(z + 1, x * 2 + (quarter & 1), y * 2 + (quarter >> 1), cut);
     }
   }
-  return within(0, 0, 0);
+  const overview = everything.filter(({minZoom}) => minZoom < BLOCK_ZOOM);
+  return within(0, 0, 0, cutterOf(overview, maxZoom));
 }

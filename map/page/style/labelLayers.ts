@@ -112,8 +112,8 @@ const labels = (palette: Palette, {typeColours}: Look): Label[] => [
     ...fromLayer('place'),
     filter: classIs('town', 'suburb'),
     minzoom: 9,
-    layout: AREA_NAME,
-    size: 14,
+    layout: {...AREA_NAME, 'text-padding': 6},
+    size: 13,
     colour: palette.label,
   },
   {
@@ -121,8 +121,8 @@ const labels = (palette: Palette, {typeColours}: Look): Label[] => [
     ...fromLayer('place'),
     filter: classIs('city'),
     maxzoom: 10,
-    layout: AREA_NAME,
-    size: 14,
+    layout: {...AREA_NAME, 'symbol-sort-key': ['get', 'rank']},
+    size: 13,
     colour: palette.placeLabel,
   },
   {

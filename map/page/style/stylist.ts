@@ -39,11 +39,13 @@ function styleDocument(palette: Palette, look: Look) {
 /** Keeps the map's style in step with the app's look and with the markers. */
 export function createStylist(map: MapView, tiles: VectorSourceSpecification) {
   let points = pointsOf([]);
-  const showPoints = () =>
-    map.getSource<GeoJSONSource>(MARKER_SOURCE)?.setData(points);
+  let source: GeoJSONSource | undefined;
 
   supplyImages(map);
-  map.on('style.load', showPoints);
+  map.on('style.load', () => {
+    source = map.getSource(MARKER_SOURCE);
+    source?.setData(points);
+  });
 
   return {
     setLook(look: Look) {
@@ -51,6 +53,7 @@ export function createStylist(map: MapView, tiles: VectorSourceSpecification) {
       styleDocument(palette, look);
       map.getContainer().lang = look.english ? 'en' : 'zh-Hant-TW';
       map.getCanvas().setAttribute('aria-label', look.title);
+      source = undefined;
       map.setStyle(
         {
           version: 8,
@@ -66,7 +69,7 @@ export function createStylist(map: MapView, tiles: VectorSourceSpecification) {
 
     nameMarkers(markers: Marker[]) {
       points = pointsOf(markers);
-      showPoints();
+      source?.setData(points);
     },
   };
 }

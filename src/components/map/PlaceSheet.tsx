@@ -1,0 +1,113 @@
+import {useIsFocused} from '@react-navigation/native';
+import X from 'lucide-react-native/icons/x';
+import {Fragment} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ScrollView, View} from 'react-native';
+import Modal from 'react-native-modal';
+import type {Marker} from '../../../domain/contract/markers';
+import {GUTTER, themedStyles, useTheme} from '../../styles/theme';
+import {AppText} from '../AppText';
+import {Divider} from '../Card';
+import {IconButton} from '../IconButton';
+import {floatingShadow} from './floatingShadow';
+import {PlaceSummary} from './PlaceSummary';
+
+interface Props {
+  places: Marker['places'];
+  open: boolean;
+  onClose(): void;
+  onHeight(height: number): void;
+}
+
+/** A marker's places. It has no backdrop, so the map can still be moved and another marker tapped. */
+export function PlaceSheet({places, open, onClose, onHeight}: Props) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const several = places.length > 1;
+  const mayScroll = useTheme().largeType || several;
+  const title = several
+    ? t('map.marker.together', {number: places.length})
+    : places[0]?.name;
+  const closeButton = (
+    <IconButton
+      icon={X}
+      color="quiet"
+      ground="page"
+      label={t('common.close')}
+      onPress={onClose}
+    />
+  );
+
+  return (
+    <Modal
+      // Under another screen it would take Android's Back.
+      isVisible={useIsFocused() && open}
+      coverScreen={false}
+      hasBackdrop={false}
+      swipeDirection="down"
+      swipeThreshold={40}
+      propagateSwipe
+      onSwipeComplete={onClose}
+      onBackButtonPress={onClose}
+      style={styles.modal}>
+      <View
+        role="dialog"
+        aria-label={title}
+        aria-live="polite"
+        onAccessibilityEscape={onClose}
+        onLayout={event => onHeight(event.nativeEvent.layout.height)}
+        style={styles.sheet}>
+        <View style={styles.grip} />
+        {several && (
+          <View style={styles.heading}>
+            <AppText role="heading" variant="title">
+              {title}
+            </AppText>
+            {closeButton}
+          </View>
+        )}
+        <ScrollView alwaysBounceVertical={false}>
+          {/* Claims the touch, so that a drag here scrolls and is not taken for a swipe. */}
+          <View
+            style={styles.content}
+            onStartShouldSetResponder={() => mayScroll}>
+            {places.map(place => (
+              <Fragment key={place.id}>
+                {several && <Divider />}
+                <PlaceSummary place={place} beside={!several && closeButton} />
+              </Fragment>
+            ))}
+          </View>
+        </ScrollView>
+      </View>
+    </Modal>
+  );
+}
+
+const useStyles = themedStyles(({colors}) => ({
+  // A negative flex sizes to the content, and shrinks to fit.
+  modal: {flex: -1, maxHeight: '60%', margin: 0, marginTop: 'auto'},
+  sheet: {
+    flexShrink: 1,
+    borderTopLeftRadius: 18,
+    borderTopRightRadius: 18,
+    backgroundColor: colors.card,
+    boxShadow: floatingShadow(colors),
+  },
+  grip: {
+    alignSelf: 'center',
+    width: 40,
+    height: 4,
+    marginVertical: 8,
+    borderRadius: 2,
+    backgroundColor: colors.line,
+  },
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingHorizontal: GUTTER,
+    paddingBottom: 8,
+  },
+  content: {paddingHorizontal: GUTTER, paddingBottom: 12},
+}));

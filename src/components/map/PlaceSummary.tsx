@@ -1,0 +1,61 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import type {Marker} from '../../../domain/contract/markers';
+import {useOpenFacility} from '../../network/facilities/useOpenFacility';
+import {usePlace} from '../../network/map/usePlace';
+import {useOrigin} from '../../shared/hooks/useWhereabouts';
+import {AppText} from '../AppText';
+import {Button} from '../Button';
+import {FailureRow} from '../states/Failure';
+import {Spinner} from '../states/Loading';
+import {PlaceRow} from './PlaceRow';
+
+interface Props {
+  place: Marker['places'][number];
+  /** Given when the place has the sheet to itself: a control to set beside its main button. */
+  beside: ReactNode;
+}
+
+export function PlaceSummary({place, beside}: Props) {
+  const {t} = useTranslation();
+  const origin = useOrigin();
+  const openFacility = useOpenFacility();
+  const {data, error, refetch} = usePlace(place.id);
+
+  if (!data) {
+    return (
+      <View style={Boolean(beside) && styles.roomForButton}>
+        <AppText variant="strong">{place.name}</AppText>
+        {error ? <FailureRow error={error} onRetry={refetch} /> : <Spinner />}
+      </View>
+    );
+  }
+
+  const {facility, queue} = data;
+  return (
+    <>
+      <PlaceRow
+        facility={facility}
+        queue={queue}
+        origin={origin.isPosition ? origin : null}
+      />
+      {beside && (
+        <View style={styles.actions}>
+          <Button
+            label={t(`map.view.${facility.type}`)}
+            onPress={() => openFacility(facility)}
+            style={styles.button}
+          />
+          {beside}
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  roomForButton: {minHeight: 140},
+  actions: {flexDirection: 'row', alignItems: 'center', gap: 10, marginTop: 4},
+  button: {flex: 1},
+});

@@ -1,0 +1,82 @@
+import {useNavigation} from '@react-navigation/native';
+import List from 'lucide-react-native/icons/list';
+import MapIcon from 'lucide-react-native/icons/map';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {FACILITY_TYPES} from '../../../domain/contract/facility';
+import type {SearchFilters} from '../../../domain/contract/search';
+import {Chip, ChipStrip} from '../../components/Chip';
+import {IconButton} from '../../components/IconButton';
+import {floatingShadow} from '../../components/map/floatingShadow';
+import {SearchButton} from '../../components/SearchField';
+import {ROUTES} from '../../routes/names';
+import {GUTTER, RADIUS, themedStyles} from '../../styles/theme';
+
+interface Props {
+  filters: SearchFilters;
+  onFilters(filters: SearchFilters): void;
+  showsMap: boolean;
+  onToggle(): void;
+}
+
+export function MapHeader({filters, onFilters, showsMap, onToggle}: Props) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const styles = useStyles();
+  const {type, openNow} = filters;
+
+  return (
+    <>
+      <View style={[styles.bar, {marginTop: insets.top + 8}]}>
+        <SearchButton
+          style={styles.search}
+          onPress={() =>
+            navigation.navigate(ROUTES.Search, {
+              type,
+              openNow: openNow ? 'true' : undefined,
+            })
+          }
+        />
+        <IconButton
+          icon={showsMap ? List : MapIcon}
+          color="quiet"
+          label={t(showsMap ? 'map.showList' : 'map.showMap')}
+          onPress={onToggle}
+        />
+      </View>
+      <ChipStrip>
+        {[undefined, ...FACILITY_TYPES].map(option => (
+          <Chip
+            key={option ?? 'all'}
+            role="radio"
+            label={t(option ? `facility.type.${option}` : 'common.all')}
+            selected={option === type}
+            onPress={() => onFilters({type: option, openNow})}
+          />
+        ))}
+        <Chip
+          role="checkbox"
+          label={t('map.openNow')}
+          selected={openNow}
+          onPress={() => onFilters({type, openNow: !openNow || undefined})}
+        />
+      </ChipStrip>
+    </>
+  );
+}
+
+const useStyles = themedStyles(({colors}) => ({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginHorizontal: GUTTER,
+    marginBottom: 6,
+    paddingRight: 2,
+    borderRadius: RADIUS,
+    backgroundColor: colors.card,
+    boxShadow: floatingShadow(colors),
+  },
+  search: {flex: 1, paddingRight: 0},
+}));

@@ -1,0 +1,90 @@
+import {FlashList} from '@shopify/flash-list';
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import type {SearchFilters} from '../../../domain/contract/search';
+import {AppText} from '../../components/AppText';
+import {Banner} from '../../components/Banner';
+import {Divider} from '../../components/Card';
+import {ListRow} from '../../components/ListRow';
+import {PlaceRow} from '../../components/map/PlaceRow';
+import {FailureRow} from '../../components/states/Failure';
+import {Spinner} from '../../components/states/Loading';
+import {PendingBody} from '../../components/states/QueryBody';
+import {usePlaceWords} from '../../language/usePlaceWords';
+import {useNearestPlaces} from '../../network/map/useNearestPlaces';
+import {useOrigin} from '../../shared/hooks/useWhereabouts';
+import {useRegion} from '../../shared/redux/hooks';
+import {GUTTER, themedStyles} from '../../styles/theme';
+
+interface Props {
+  filters: SearchFilters;
+  mapFailed: boolean;
+}
+
+/** The map's places as a list, nearest first. */
+export function NearestList({filters, mapFailed}: Props) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const region = usePlaceWords().shortRegion(useRegion());
+  const {lat, lng, isPosition} = useOrigin();
+  const query = useNearestPlaces({...filters, lat, lng});
+  const loadMore = () => query.fetchNextPage({cancelRefetch: false});
+
+  return (
+    <>
+      <View style={styles.heading}>
+        {mapFailed && (
+          <Banner icon={MapPinOff} message={t('map.unavailable')} />
+        )}
+        <AppText role="heading" variant="note" color="quiet">
+          {isPosition
+            ? t('map.nearestToYou')
+            : t('map.nearestToCentre', {region})}
+        </AppText>
+      </View>
+      {query.data ? (
+        <View style={styles.list}>
+          <FlashList
+            key={JSON.stringify(filters)}
+            data={query.data}
+            keyExtractor={({id}) => id}
+            renderItem={({item}) => (
+              <PlaceRow
+                facility={item}
+                queue={item.queue}
+                origin={{lat, lng}}
+              />
+            )}
+            ItemSeparatorComponent={Divider}
+            ListEmptyComponent={
+              <ListRow
+                icon={MapPinOff}
+                tone="quiet"
+                title={t('map.none')}
+                note={t('map.noneHint')}
+              />
+            }
+            ListFooterComponent={
+              query.error ? (
+                <FailureRow error={query.error} onRetry={query.refetch} />
+              ) : query.hasNextPage ? (
+                <Spinner />
+              ) : null
+            }
+            onEndReached={loadMore}
+            contentContainerStyle={styles.rows}
+          />
+        </View>
+      ) : (
+        <PendingBody query={query} />
+      )}
+    </>
+  );
+}
+
+const useStyles = themedStyles(({colors}) => ({
+  heading: {gap: 8, paddingHorizontal: GUTTER, paddingVertical: 8},
+  list: {flex: 1, backgroundColor: colors.card},
+  rows: {paddingHorizontal: GUTTER},
+}));
