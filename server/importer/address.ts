@@ -68,9 +68,9 @@ export function splitArea(text: string) {
   return only && !another ? only : null;
 }
 
-/** The look-ahead leaves streets such as 中美村路 and 十八里南街 whole. */
+/** The look-aheads leave streets such as 美村路 and 新豐里北街 whole. */
 const VILLAGE =
-  /^[^\d(]{2,3}?[里村](?![東西南北]?[一二三四五六七八九十]?[路街][\d一二三四五六七八九])/u;
+  /^[^\d(]{2,3}?[里村](?![東西南北]?[一二三四五六七八九十]?[路街][\d一二三四五六七八九])|^[^\d(][里村](?![東西南北]?.?[路街])/u;
 const STREET =
   /^[^\d(][^(號巷]{0,9}?(?:路|街|大道)(?:[一二三四五六七八九十]+段)?/u;
 const LANE_OR_HAMLET = /^[^\d(]{2,8}(?=\d)/u;
@@ -84,6 +84,15 @@ function streetOf(rest: string): string | null {
   );
 }
 
+/** For the second site that a few hospitals add to their address. */
+const withCurrentNames = (text: string) =>
+  text.replace(/..縣..[鄉鎮市]/g, written => {
+    const area = splitArea(written);
+    return area?.district
+      ? REGIONS[area.regionCode].name + area.district + area.rest
+      : written;
+  });
+
 /** Null when the text names no city, county or town of Taiwan. */
 export function parseAddress(source: string): Address | null {
   const area = splitArea(tidyAddress(source));
@@ -95,7 +104,8 @@ export function parseAddress(source: string): Address | null {
     regionCode,
     district,
     street: streetOf(rest),
-    address: REGIONS[regionCode].name + (district ?? '') + rest,
+    address:
+      REGIONS[regionCode].name + (district ?? '') + withCurrentNames(rest),
   };
 }
 

@@ -10,6 +10,15 @@ const MOST_MISSING = 0.05;
 const MOST_MISSING_FROM_A_DOWNLOAD = 0.15;
 const LONGEST_GAP = 20;
 
+const KIND_NAMES = {
+  medicalCentre: 'the medical centres',
+  regional: 'the regional hospitals',
+  district: 'the district hospitals',
+  hospital: 'the hospitals',
+  clinic: 'the clinics',
+  pharmacy: 'the pharmacies',
+};
+
 interface Comparison {
   files: DirectoryFile[];
   /** In code order. */
@@ -32,7 +41,7 @@ function groupMissing({open, missing}: Comparison) {
   for (const place of open) {
     for (const group of [
       REGIONS[place.regionCode].nameEn,
-      `the ${kindOf(place)} list`,
+      KIND_NAMES[kindOf(place)],
     ]) {
       balance.set(
         group,
@@ -41,7 +50,7 @@ function groupMissing({open, missing}: Comparison) {
     }
   }
   const [group] = [...balance].find(([, surplus]) => surplus < 0) ?? [];
-  return group && `most of ${group} is missing`;
+  return group && `it lacks most of ${group}`;
 }
 
 function gapInCodes({open, missing}: Comparison) {

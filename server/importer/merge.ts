@@ -32,11 +32,14 @@ function withListing(
     return 'its contract has ended';
   }
   const hasMoved = known && !isSameBuilding(known, listing);
-  const place = withDistrict({
-    ...(known ?? UNKNOWN_DETAILS),
-    ...(hasMoved && {lat: null, lng: null}),
-    ...listing,
-  });
+  const place = withDistrict(
+    Object.assign(
+      {},
+      known ?? UNKNOWN_DETAILS,
+      hasMoved && {lat: null, lng: null},
+      listing,
+    ),
+  );
   // An earlier date holds only while an undated file says the same.
   const earlierDate =
     known && isSamePlace(known, place) ? known.sourceDate : null;

@@ -1,5 +1,17 @@
 const NUMERALS = '〇一二三四五六七八九';
 
+const NUMERAL = '[一二三四五六七八九十][0O〇○零一二三四五六七八九十百]*';
+
+/** A house, floor or lane number; not a name such as 五福路, nor one that digits run into. */
+const SPELT_NUMBER = new RegExp(
+  [
+    `(?<!\\d)${NUMERAL}(?=[號樓層F之、-])`,
+    `(?<=[路街道段巷])${NUMERAL}(?=[巷弄])`,
+    `(?<=之)${NUMERAL}$`,
+  ].join('|'),
+  'g',
+);
+
 /** Reads both ways of writing 125: 一二五 and 一百二十五. */
 function toDigits(numeral: string): string {
   const digits = numeral
@@ -11,6 +23,13 @@ function toDigits(numeral: string): string {
     /^(?:(\d)百0?)?(?:(\d?)十)?(\d)?$/.exec(digits) ?? [];
   return counted ? String(Number(hundreds + (tens || '1') + units)) : digits;
 }
+
+/** From 1 to 99. */
+const toNumeral = (digits: string) =>
+  [...digits]
+    .map(digit => NUMERALS[Number(digit)])
+    .join('十')
+    .replace(/^一(?=十)|〇$/g, '');
 
 /** Place names take 臺; a street such as 新台五路 is officially spelt with 台. */
 export const withFormalTai = (text: string) =>
@@ -28,13 +47,7 @@ export const tidyAddress = (source: string) =>
     .replace(/ㄧ/g, '一')
     .replace(/(?<=\d)O/g, '0')
     .replace(/[\d一二三四五六七八九十]+鄰/g, '')
-    .replace(
-      /[一二三四五六七八九十][〇○零O一二三四五六七八九十百]*(?=[號樓之、-])|(?<=[路街道段巷])[〇○零O一二三四五六七八九十百]+(?=[巷弄])|(?<=之)[一二三四五六七八九十]+$/g,
-      (numeral, at: number, text: string) =>
-        /\d/.test(text.charAt(at - 1)) ? numeral : toDigits(numeral),
-    )
-    .replace(/(?<!\d)[1-9](?=[段路街])/g, digit =>
-      NUMERALS.charAt(Number(digit)),
-    )
+    .replace(SPELT_NUMBER, toDigits)
+    .replace(/(?<!\d)[1-9]\d?(?=[段路街])/g, toNumeral)
     .replace(/(?<!B\d)(?<=\d)F/gi, '樓')
     .replace(/(?<=[\d號樓])[.,](?=\d)/g, '、');

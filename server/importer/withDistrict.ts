@@ -17,7 +17,7 @@ function loadBoundaries() {
   );
   return feature(atlas, atlas.objects.towns).features.map(shape => {
     const {COUNTYNAME, TOWNNAME} = shape.properties;
-    return {shape, ...splitArea(withFormalTai(COUNTYNAME + TOWNNAME))};
+    return {shape, area: splitArea(withFormalTai(COUNTYNAME + TOWNNAME))};
   });
 }
 
@@ -32,8 +32,9 @@ export function withDistrict(place: Place): Place {
   boundaries ??= loadBoundaries();
   const district = boundaries.find(
     town =>
-      town.regionCode === regionCode && geoContains(town.shape, [lng, lat]),
-  )?.district;
+      town.area?.regionCode === regionCode &&
+      geoContains(town.shape, [lng, lat]),
+  )?.area?.district;
   const region = REGIONS[regionCode].name;
   return district
     ? {

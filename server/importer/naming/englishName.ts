@@ -46,6 +46,26 @@ const translate = (word: string) =>
     .map(run => (/^[\p{Script=Latin}\d]/u.test(run) ? run : romanise(run)))
     .join(' ');
 
+/** Synonyms in a row are said once, and specialties in a row become a list. */
+function translateAll(words: string[]): string[] {
+  const phrases: string[] = [];
+  let previous = {word: '', english: ''};
+  for (const word of words) {
+    const english = translate(word);
+    if (!english || english === previous.english) {
+      continue;
+    }
+    const isListed = isSpecialty(previous.word) && isSpecialty(word);
+    phrases.push(
+      isListed
+        ? `${phrases.pop()} and ${english}`.replace(/ and(?=.* and )/g, ',')
+        : english,
+    );
+    previous = {word, english};
+  }
+  return phrases;
+}
+
 /** Public bodies are named after their city and district. */
 function splitOffArea(name: string) {
   const area =
@@ -54,11 +74,10 @@ function splitOffArea(name: string) {
     return {areaWords: [], rest: name};
   }
   const {regionCode, district, rest} = area;
+  const region = REGIONS[regionCode].nameEn.replace(/ (City|County)$/, '');
+  const town = DISTRICTS[regionCode][district ?? ''] ?? '';
   return {
-    areaWords: [
-      REGIONS[regionCode].nameEn.replace(/ (City|County)$/, ''),
-      DISTRICTS[regionCode][district ?? ''],
-    ],
+    areaWords: town.startsWith(region) ? [town] : [region, town],
     rest: rest.replace(/^立/, ''),
   };
 }
@@ -68,26 +87,11 @@ export function englishName(name: string, type: FacilityType): string {
   const {areaWords, rest} = splitOffArea(name);
   const words = splitWords(
     rest
-      .replace(/(?<=^..|中西|藥師|健保)大藥局/, '藥局')
+      .replace(/(?<=^..|^....|中西|藥師|健保)大藥局/, '藥局')
       .replace(/(?<=藥局.+)分?店$/, '分店'),
   );
   if (!words.some(isKind)) {
     words.push(TYPE_WORDS[type]);
   }
-  const phrases = words
-    .map(word => ({word, english: translate(word)}))
-    .filter(({english}) => english)
-    .map(({word, english}, at, all) => {
-      const before = all[at - 1];
-      if (!before || !GLOSSARY.has(word)) {
-        return english;
-      }
-      if (before.english === english) {
-        return '';
-      }
-      return isSpecialty(before.word) && isSpecialty(word)
-        ? `and ${english}`
-        : english;
-    });
-  return [...areaWords, ...phrases].filter(Boolean).join(' ');
+  return [...areaWords, ...translateAll(words)].filter(Boolean).join(' ');
 }

@@ -22,18 +22,24 @@ const placeName = (characters: string[]) =>
 /** Chinese names run in pairs, but for a person's, which is a surname and a pair. */
 function firstWordLength(characters: string[]): number {
   const {length} = characters;
-  const hasSurname = SURNAMES.includes(characters[0] ?? '');
   if (length !== 4 && characters[2] === '堂') {
     return 3;
   }
+  const startsWithPlace = placeName(characters.slice(0, 2));
+  const isSurname = (at: number) => SURNAMES.includes(characters[at] ?? ' ');
   if (length === 3) {
-    return hasSurname ? 1 : 3;
+    if (isSurname(0)) {
+      return 1;
+    }
+    return startsWithPlace && isSurname(2) ? 2 : 3;
   }
-  if (length === 5 && !placeName(characters.slice(0, 2))) {
-    const rest = characters.slice(3);
-    return placeName(rest) ? firstWordLength(characters.slice(0, 3)) : 2;
-  }
-  return 2;
+  const startsWithThree =
+    length === 5
+      ? placeName(characters.slice(1, 3)) || placeName(characters.slice(3))
+      : length === 6 && isSurname(0) && isSurname(3);
+  return startsWithThree && !startsWithPlace
+    ? firstWordLength(characters.slice(0, 3))
+    : 2;
 }
 
 function spell(characters: string[]): string {

@@ -1,7 +1,7 @@
 import {KINDS, type Kind, type Listing} from '../place';
 import {readDate, restoreDigits} from './cells';
 import {collectRows, otherKind, Skip} from './collectRows';
-import {readListing} from './listing';
+import {EMERGENCY_SERVICE, readListing} from './listing';
 import {requireColumns, type Cells, type Table} from './table';
 
 const KIND_BY_CONTRACT = new Map<string, Kind>([
@@ -13,6 +13,14 @@ const KIND_BY_CONTRACT = new Map<string, Kind>([
 ]);
 
 const END_DATE = '終止合約或歇業日期';
+
+/** Some large hospitals' emergency rooms show only in a grade, which the lists lack. */
+function emergencyRoomOf({hospitalLevel}: Kind, services?: string) {
+  const isListed = services?.includes(EMERGENCY_SERVICE);
+  const isLarge =
+    hospitalLevel === 'medicalCentre' || hospitalLevel === 'regional';
+  return isLarge && !isListed ? undefined : isListed;
+}
 
 function readRow(id: string, cell: Cells, today: string): Listing | Skip {
   const contract = restoreDigits(cell('特約類別') ?? '');
@@ -31,7 +39,7 @@ function readRow(id: string, cell: Cells, today: string): Listing | Skip {
     address: cell('地址'),
     phone: phone && restoreDigits(phone),
     specialties: cell('診療科別'),
-    services: cell('服務項目'),
+    hasEmergencyRoom: emergencyRoomOf(kind, cell('服務項目')),
     category: cell('醫事機構種類'),
   });
   // Most end dates are those of a running contract, and lie ahead.

@@ -5,6 +5,7 @@ import type {Kind, Listing} from '../place';
 import {Skip} from './collectRows';
 
 export const LONGEST_TEXT = 300;
+export const EMERGENCY_SERVICE = '急診業務';
 
 /** What the look-up records and the published lists have in common; undefined where a file lacks it. */
 interface ListingText {
@@ -12,7 +13,7 @@ interface ListingText {
   address?: string;
   phone?: string;
   specialties?: string;
-  services?: string;
+  hasEmergencyRoom?: boolean;
   category?: string;
 }
 
@@ -33,7 +34,7 @@ export function readListing(
   kind: Kind,
   text: ListingText,
 ): Listing | Skip {
-  const {phone, specialties, services, category} = text;
+  const {phone, specialties, hasEmergencyRoom, category} = text;
   if (!text.name || !text.address) {
     return new Skip(text.name ? 'no address' : 'no name');
   }
@@ -45,7 +46,6 @@ export function readListing(
     return new Skip('the address names no city or county');
   }
   const name = toHalfWidth(text.name.normalize('NFC'));
-  const isHospital = kind.type === 'hospital';
   return {
     id,
     name,
@@ -55,8 +55,8 @@ export function readListing(
     ...address,
     ...(phone !== undefined && parsePhone(phone, address.regionCode)),
     ...(specialties !== undefined && {specialties: splitList(specialties)}),
-    ...(services !== undefined && {
-      hasEmergencyRoom: isHospital && services.includes('急診業務'),
+    ...(hasEmergencyRoom !== undefined && {
+      hasEmergencyRoom: hasEmergencyRoom && kind.type === 'hospital',
     }),
     ...(category !== undefined && {psychiatric: category === '精神科醫院'}),
   };

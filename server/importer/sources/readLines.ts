@@ -23,7 +23,7 @@ export function openFile(file: string): Bytes {
   const bytes = createReadStream(file);
   // A failure reaches the reader through the last stream.
   return /\.gz$/i.test(file)
-    ? pipeline(bytes, createGunzip(), () => {})
+    ? pipeline(bytes, createGunzip({chunkSize: 2 ** 17}), () => {})
     : bytes;
 }
 

@@ -4,7 +4,7 @@ import {KINDS, type Kind, type Listing} from '../place';
 import {websiteIn} from '../website';
 import {jsonText, readPoint} from './cells';
 import {collectRows, otherKind, Skip, type RawRow} from './collectRows';
-import {readListing} from './listing';
+import {EMERGENCY_SERVICE, readListing} from './listing';
 import {CUT_OFF} from './readLines';
 import type {Source} from './source';
 
@@ -43,7 +43,7 @@ function feeIn(sentence: string): number | null {
 }
 
 function readRecord(id: string, record: LookUpRecord): Listing | Skip {
-  const {hosP_CNT_TYPE: kindName = '', nonE_OBS: access, fee} = record;
+  const {hosP_CNT_TYPE: kindName = '', nonE_OBS: access} = record;
   const kind = KIND_BY_NAME.get(kindName);
   if (!kind) {
     return otherKind(kindName);
@@ -53,23 +53,22 @@ function readRecord(id: string, record: LookUpRecord): Listing | Skip {
     address: record.hosP_ADDR,
     phone: record.hosptel,
     specialties: record.funC_TYPE,
-    services: record.srV_LIST,
+    hasEmergencyRoom:
+      Boolean(record.firsT_AID_LEVEL) ||
+      record.srV_LIST?.includes(EMERGENCY_SERVICE),
     category: record.hosP_TYPE_NAME,
   });
   if (listing instanceof Skip) {
     return listing;
   }
-  const isGraded = kind.type === 'hospital' && Boolean(record.firsT_AID_LEVEL);
-  return {
-    ...listing,
-    ...readPoint(record.latitude ?? '', record.longitude ?? ''),
-    ...(isGraded && {hasEmergencyRoom: true}),
-    ...(access !== undefined && {stepFree: access.includes('無障礙通路')}),
-    ...(fee && {
-      registrationFee: feeIn(fee.regisT_FEE_NAME ?? ''),
-      website: websiteIn(fee.regisT_URL_NAME ?? ''),
-    }),
-  };
+  const {regisT_FEE_NAME: price, regisT_URL_NAME: link} = record.fee ?? {};
+  return Object.assign(
+    listing,
+    readPoint(record.latitude ?? '', record.longitude ?? ''),
+    access !== undefined && {stepFree: access.includes('無障礙通路')},
+    price !== undefined && {registrationFee: feeIn(price)},
+    link !== undefined && {website: websiteIn(link)},
+  );
 }
 
 const NOT_JSON = new Skip('not valid JSON');

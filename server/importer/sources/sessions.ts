@@ -29,7 +29,10 @@ function readRow(id: string, cell: Cells): Week | Skip {
   }
   const published = cell(DATE_COLUMN);
   const usualWeekDate = published ? readDate(published) : null;
-  if (published && !calendarDate.safeParse(usualWeekDate).success) {
+  if (
+    published !== undefined &&
+    !calendarDate.safeParse(usualWeekDate).success
+  ) {
     return new Skip(`${DATE_COLUMN} is not a date`);
   }
   const note = cell('看診備註') ?? '';
