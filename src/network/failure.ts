@@ -17,3 +17,10 @@ export const failureOf = (error: unknown): Failure =>
   error instanceof ApiError || error instanceof NoReplyError
     ? error.code
     : 'internal';
+
+/** For a deletion: what another phone or an earlier try has removed is no failure. */
+export function ignoreIfGone(error: unknown): void {
+  if (failureOf(error) !== 'not_found') {
+    throw error;
+  }
+}

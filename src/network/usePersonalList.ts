@@ -1,4 +1,8 @@
-import {useQuery, type UseQueryOptions} from '@tanstack/react-query';
+import {
+  useQuery,
+  useQueryClient,
+  type UseQueryOptions,
+} from '@tanstack/react-query';
 import {useSession} from '../shared/session/useSession';
 import type {Backend} from './Backend';
 import {SAVED_ON_DEVICE} from './queryClient';
@@ -19,4 +23,29 @@ export function usePersonalList<Name extends ListName>(
     queryFn: () => backend[name]() as Promise<ListOf<Name>>,
     enabled: userId !== null,
   });
+}
+
+/** Shows a change that the server has accepted in the list at once, then reads the list again. */
+export function usePersonalListEdits<
+  Name extends Exclude<ListName, 'favourites'>,
+>(name: Name) {
+  type Item = ListOf<Name>[number];
+  const queryKey = useSession().personalKey(name);
+  const queryClient = useQueryClient();
+
+  const edit = (change: (items: Item[]) => Item[]) => {
+    queryClient.setQueryData<Item[]>(queryKey, items => items && change(items));
+    void queryClient.invalidateQueries({queryKey});
+  };
+
+  return {
+    put: (saved: Item) =>
+      edit(items =>
+        items.some(({id}) => id === saved.id)
+          ? items.map(item => (item.id === saved.id ? saved : item))
+          : [...items, saved],
+      ),
+    remove: (removedId: string) =>
+      edit(items => items.filter(({id}) => id !== removedId)),
+  };
 }

@@ -1,11 +1,10 @@
-import type {UseQueryResult} from '@tanstack/react-query';
 import type {ReactNode} from 'react';
 import {Body} from '../Screen';
 import {FailureNotice, SavedDataBanner} from './Failure';
 import {SkeletonRows} from './Loading';
 
 interface Props<Data> {
-  query: Pick<UseQueryResult<Data>, 'data' | 'error' | 'refetch'>;
+  query: {data: Data | undefined; error: unknown; refetch(): Promise<unknown>};
   children(data: Data): ReactNode;
 }
 

@@ -1,8 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import {useConfirm} from '../../shared/messages/questions';
+import {queueLength} from '../../shared/redux/waterQueue';
 import {useServices} from '../../shared/services';
 import {useProfile, useSession} from '../../shared/session/useSession';
-import {useUnsentWaterCount} from '../water/useUnsentWaterCount';
+import {useWaterQueue} from '../water/useWaterQuery';
 import {providerOf} from './providerOf';
 
 /** Asks, then signs out. The device is cleared even when the server cannot be told. */
@@ -12,7 +13,7 @@ export function useSignOut() {
   const session = useSession();
   const provider = providerOf(useProfile());
   const confirm = useConfirm();
-  const count = useUnsentWaterCount();
+  const count = queueLength(useWaterQueue());
 
   return async () => {
     const confirmed = await confirm({

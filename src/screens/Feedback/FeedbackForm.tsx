@@ -5,7 +5,6 @@ import {
   MAX_FACILITY_NAME_LENGTH,
   MAX_MESSAGE_LENGTH,
 } from '../../../domain/contract/feedback';
-import {characterCount} from '../../../domain/contract/fields';
 import {REGION_CODES} from '../../../domain/regions';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
@@ -15,6 +14,7 @@ import {Body, Footer} from '../../components/Screen';
 import {SaveFailure} from '../../components/states/Failure';
 import {PickerField, TextField} from '../../components/TextField';
 import {usePlaceWords} from '../../language/usePlaceWords';
+import {useTextFault} from '../../language/useTextFault';
 import type {useSendFeedback} from '../../network/feedback/useSendFeedback';
 import {
   feedbackEdited,
@@ -31,6 +31,7 @@ interface Props {
 export function FeedbackForm({missingName, sending}: Props) {
   const {t} = useTranslation();
   const words = usePlaceWords();
+  const faultOf = useTextFault();
   const store = useDeviceStore();
   const homeRegion = useRegion();
   const [draft, setDraft] = useState<FeedbackDraft>(() => ({
@@ -43,14 +44,6 @@ export function FeedbackForm({missingName, sending}: Props) {
   const edit = (change: Partial<FeedbackDraft>) => {
     setDraft({...draft, ...change});
     store.dispatch(feedbackEdited({...draft, ...change}));
-  };
-
-  const faultOf = (text: string, max: number, ifEmpty?: string) => {
-    const length = characterCount(text.trim());
-    if (length > max) {
-      return t('common.tooLong', {max, length});
-    }
-    return length === 0 ? ifEmpty : undefined;
   };
 
   const {kind, facilityName, message} = draft;

@@ -20,7 +20,7 @@ export function PersonalRows() {
   const favourites = useFavourites().data;
   const reminders = useReminders().data;
   const members = useMembers().data;
-  const water = useWaterToday();
+  const water = useWaterToday().data;
 
   return (
     <RowsCard>
@@ -52,7 +52,7 @@ export function PersonalRows() {
       <ListRow
         icon={Droplet}
         title={t('me.diary')}
-        value={members && water && t('me.diaryFigure', {ml: water.totalMl})}
+        value={water && t('me.diaryFigure', {ml: water.totalMl})}
         onPress={() => navigate(ROUTES.Diary)}
       />
       <ListRow

@@ -1,0 +1,59 @@
+import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {parseMl} from '../../../domain/typedNumber';
+import {Button} from '../../components/Button';
+import {Sheet} from '../../components/Sheet';
+import {TextField} from '../../components/TextField';
+
+interface Props {
+  title: string;
+  label: string;
+  hint?: string;
+  confirmLabel: string;
+  range: {min: number; max: number};
+  initialMl?: number;
+  busy?: boolean;
+  onConfirm(ml: number): void;
+  onClose(): void;
+  children?: ReactNode;
+}
+
+/** Asks for a number of millilitres. */
+export function AmountSheet({
+  title,
+  label,
+  hint,
+  confirmLabel,
+  range,
+  initialMl,
+  busy,
+  onConfirm,
+  onClose,
+  children,
+}: Props) {
+  const {t} = useTranslation();
+  const [typed, setTyped] = useState(String(initialMl ?? ''));
+  const [tried, setTried] = useState(false);
+  const ml = parseMl(typed);
+  const valid = ml !== null && ml >= range.min && ml <= range.max;
+  const confirm = () => (valid ? onConfirm(ml) : setTried(true));
+
+  return (
+    <Sheet title={title} onClose={onClose}>
+      <TextField
+        autoFocus
+        selectTextOnFocus
+        inputMode="numeric"
+        unit="ml"
+        label={label}
+        hint={hint}
+        defaultValue={typed}
+        error={tried && !valid ? t('water.outOfRange', range) : undefined}
+        onChangeText={setTyped}
+        onSubmitEditing={confirm}
+      />
+      <Button label={confirmLabel} busy={busy} onPress={confirm} />
+      {children}
+    </Sheet>
+  );
+}

@@ -1,0 +1,124 @@
+import Trash from 'lucide-react-native/icons/trash';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  MAX_MEMBER_NAME_LENGTH,
+  WEIGHT_KG,
+  type Member,
+} from '../../../domain/contract/member';
+import {parseWeightKg} from '../../../domain/typedNumber';
+import {defaultGoalMl} from '../../../domain/water/goal';
+import {Button, TextButton} from '../../components/Button';
+import {Card} from '../../components/Card';
+import {Body, Footer} from '../../components/Screen';
+import {SaveFailure} from '../../components/states/Failure';
+import {TextField} from '../../components/TextField';
+import {useTextFault} from '../../language/useTextFault';
+import {useDeleteMember} from '../../network/members/useDeleteMember';
+import {useSaveMember} from '../../network/members/useSaveMember';
+import {useDiscardGuard} from '../../shared/hooks/useDiscardGuard';
+import {useConfirm} from '../../shared/messages/questions';
+
+/** Edits a member, or adds one when none is given. */
+export function MemberForm({member}: {member?: Member}) {
+  const {t} = useTranslation();
+  const faultOf = useTextFault();
+  const confirm = useConfirm();
+  const saving = useSaveMember(member?.id);
+  const deleting = useDeleteMember();
+
+  const [initial] = useState({
+    name: member?.name ?? '',
+    weight: String(member?.weightKg ?? ''),
+  });
+  const [name, setName] = useState(initial.name);
+  const [weight, setWeight] = useState(initial.weight);
+  const [tried, setTried] = useState(false);
+  const leave = useDiscardGuard(
+    name !== initial.name || weight !== initial.weight,
+  );
+
+  const weightKg = parseWeightKg(weight);
+  const weightValid =
+    weightKg === null
+      ? weight.trim() === ''
+      : weightKg >= WEIGHT_KG.min && weightKg <= WEIGHT_KG.max;
+  const nameFault = faultOf(
+    name,
+    MAX_MEMBER_NAME_LENGTH,
+    t('family.nameMissing'),
+  );
+
+  const save = () => {
+    setTried(true);
+    if (!nameFault && weightValid) {
+      saving.mutate({name: name.trim(), weightKg}, {onSuccess: leave});
+    }
+  };
+
+  const remove = async (id: string) => {
+    if (
+      await confirm({
+        title: t('family.removeQuestion', {name: initial.name}),
+        message: t('family.removeMessage'),
+        confirmLabel: t('common.delete'),
+      })
+    ) {
+      deleting.mutate(id, {onSuccess: leave});
+    }
+  };
+
+  return (
+    <>
+      <Body>
+        <Card>
+          {!member?.isSelf && (
+            <TextField
+              label={t('family.name')}
+              placeholder={t('family.namePrompt')}
+              autoFocus={!member}
+              defaultValue={name}
+              error={tried ? nameFault : undefined}
+              onChangeText={setName}
+            />
+          )}
+          <TextField
+            label={t('family.weight')}
+            unit="kg"
+            inputMode="decimal"
+            defaultValue={weight}
+            hint={
+              member?.goalSetByHand
+                ? t('family.goalKept', {ml: member.goalMl})
+                : t('family.goalFollows', {ml: defaultGoalMl(weightKg)})
+            }
+            error={
+              tried && !weightValid
+                ? t('family.weightFault', WEIGHT_KG)
+                : undefined
+            }
+            onChangeText={setWeight}
+            onSubmitEditing={save}
+          />
+        </Card>
+        {member && !member.isSelf && (
+          <TextButton
+            icon={Trash}
+            color="danger"
+            label={t('family.remove')}
+            disabled={deleting.isPending}
+            onPress={() => remove(member.id)}
+          />
+        )}
+      </Body>
+      <Footer>
+        <SaveFailure error={saving.error ?? deleting.error} />
+        <Button
+          label={t('common.save')}
+          busy={saving.isPending || deleting.isPending}
+          onPress={save}
+        />
+      </Footer>
+    </>
+  );
+}
