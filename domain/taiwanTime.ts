@@ -37,11 +37,20 @@ export function taiwanTime(instant: Instant): TaiwanTime {
 export const taiwanInstant = (date: string, clock = '00:00') =>
   new Date(`${date}T${clock}:00+08:00`);
 
+export const SLOT_SESSION_HOURS: Record<Session, {from: number; to: number}> = {
+  morning: {from: 0, to: 13},
+  afternoon: {from: 13, to: 18},
+  evening: {from: 18, to: 24},
+};
+
 /** The session whose ticket numbers a slot shares. */
 export function sessionOfSlot(start: Instant): Session {
-  const {minute} = taiwanTime(start);
-  if (minute < 13 * 60) {
-    return 'morning';
-  }
-  return minute < 18 * 60 ? 'afternoon' : 'evening';
+  const hour = taiwanTime(start).minute / 60;
+  return (
+    SESSIONS.find(session => hour < SLOT_SESSION_HOURS[session].to) ?? 'evening'
+  );
 }
+
+/** False on a phone abroad, where clinic times must be marked as Taiwan's. */
+export const keepsTaiwanTime = (instant: Instant) =>
+  new Date(instant).getTimezoneOffset() * MINUTE_MS === -TAIWAN_OFFSET_MS;

@@ -20,11 +20,11 @@ export function QueryProvider({children}: PropsWithChildren) {
   useEffect(() => onlineManager.setOnline(online), [online]);
 
   useEffect(() => {
-    focusManager.setEventListener(onFocus => {
+    focusManager.setEventListener(setFocused => {
       const subscription = AppState.addEventListener('change', state => {
-        if (state === 'active') {
-          onFocus();
-        }
+        // Every return counts, also one from a system prompt that reported no leaving.
+        setFocused(false);
+        setFocused(state === 'active');
       });
       return () => subscription.remove();
     });

@@ -1,4 +1,5 @@
 import {useProfileSync} from '../network/account/useProfileSync';
+import {useAppointmentPolling} from '../network/appointments/useAppointmentPolling';
 import {useReminderUpkeep} from '../network/reminders/useReminderUpkeep';
 import {useWaterSync} from '../network/water/useWaterSync';
 import {usePhoneBookUpkeep} from '../network/phoneBook/usePhoneBookUpkeep';
@@ -9,6 +10,7 @@ export function BackgroundWork() {
   useSignInOnExpiry();
   useProfileSync();
   useWaterSync();
+  useAppointmentPolling();
   useReminderUpkeep();
   usePhoneBookUpkeep();
   return null;

@@ -1,5 +1,6 @@
 import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+import type {SearchFilters} from '../../domain/contract/search';
 
 export type TabParams = {
   Home: undefined;
@@ -13,9 +14,7 @@ export type TabParams = {
 export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   RegionPicker: undefined;
-  Search:
-    | {q?: string; type?: string; openNow?: string; emergency?: string}
-    | undefined;
+  Search: Partial<Record<keyof SearchFilters, string>> | undefined;
   Clinic: {id: string};
   SignIn: undefined;
   Account: undefined;

@@ -2,6 +2,7 @@ export const family = {
   title: ['家人', 'Family'],
   self: ['我', 'Me'],
   add: ['新增家人', 'Add a family member'],
+  addShort: ['新增', 'Add'],
   edit: ['編輯家人', 'Edit family member'],
   editSelf: ['我的體重', 'My weight'],
   goal: ['目標 {{ml}} ml', 'Goal {{ml}} ml'],

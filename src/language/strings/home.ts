@@ -10,6 +10,7 @@ export const home = {
     fromCentre: ['從{{region}}中心算起', 'from the centre of {{region}}'],
     map: ['看地圖', 'Map'],
     locate: ['用我的位置', 'Use my position'],
+    more: ['更多', 'More'],
     openNow: ['現在有開', 'Open now'],
     none: ['這裡還沒有診所資料', 'No clinics here yet'],
     noneHint: ['換個縣市看看', 'Try another region'],

@@ -1,15 +1,11 @@
-import Plus from 'lucide-react-native/icons/plus';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {MAX_MEMBERS} from '../../../domain/contract/member';
 import {waterDay, waterHistory} from '../../../domain/water/progress';
 import {TextButton} from '../../components/Button';
-import {Chip, ChipGroup} from '../../components/Chip';
 import {Header} from '../../components/Header';
-import {IconButton} from '../../components/IconButton';
+import {MemberChips} from '../../components/MemberChips';
 import {Screen} from '../../components/Screen';
 import {QueryBody} from '../../components/states/QueryBody';
-import {useMemberName} from '../../language/useMemberName';
 import {useWaterDiary} from '../../network/water/useWaterDiary';
 import {ROUTES, type ScreenProps} from '../../routes/names';
 import {useNow} from '../../shared/hooks/useNow';
@@ -20,7 +16,6 @@ import {TodayCard} from './TodayCard';
 export function DiaryScreen({navigation}: ScreenProps<'Diary'>) {
   const {t} = useTranslation();
   const diary = useWaterDiary();
-  const nameOf = useMemberName();
   const now = useNow();
   const [chosenId, setChosenId] = useState<string>();
 
@@ -41,25 +36,12 @@ export function DiaryScreen({navigation}: ScreenProps<'Diary'>) {
           return (
             member && (
               <>
-                <ChipGroup role="radiogroup" aria-label={t('water.whose')}>
-                  {members.map(each => (
-                    <Chip
-                      key={each.id}
-                      role="radio"
-                      label={nameOf(each)}
-                      selected={each === member}
-                      onPress={() => setChosenId(each.id)}
-                    />
-                  ))}
-                  {members.length < MAX_MEMBERS && (
-                    <IconButton
-                      icon={Plus}
-                      color="brand"
-                      label={t('family.add')}
-                      onPress={() => navigation.navigate(ROUTES.MemberForm)}
-                    />
-                  )}
-                </ChipGroup>
+                <MemberChips
+                  label={t('water.whose')}
+                  members={members}
+                  chosen={member}
+                  onChoose={setChosenId}
+                />
                 <TodayCard
                   member={member}
                   day={waterDay(entries, member.id, now)}

@@ -2,6 +2,7 @@ import {useIsFocused, useScrollToTop} from '@react-navigation/native';
 import {useQueryClient} from '@tanstack/react-query';
 import {useRef} from 'react';
 import {RefreshControl, ScrollView, StatusBar, View} from 'react-native';
+import {ReminderOffer} from '../../components/ReminderOffer';
 import {Screen} from '../../components/Screen';
 import {SavedDataBanner} from '../../components/states/Failure';
 import {usePullToRefresh} from '../../shared/hooks/usePullToRefresh';
@@ -33,6 +34,7 @@ export function HomeScreen() {
         <View style={styles.mastheadFoot} />
         <WaterCard />
         <ResumeCard />
+        <ReminderOffer />
         <SavedDataBanner error={null} onRetry={refresh} />
         <NearbySection />
         <AppointmentsSection />

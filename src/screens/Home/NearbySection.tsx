@@ -1,9 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Clock from 'lucide-react-native/icons/clock';
 import Hospital from 'lucide-react-native/icons/hospital';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Siren from 'lucide-react-native/icons/siren';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {SearchHit} from '../../../domain/contract/search';
@@ -20,6 +22,7 @@ import {Section} from '../../components/Section';
 import {FailureRow} from '../../components/states/Failure';
 import {SkeletonRows} from '../../components/states/Loading';
 import {dotted, usePlaceWords} from '../../language/usePlaceWords';
+import {useVisitsForHome} from '../../network/appointments/useVisitsForHome';
 import {
   NEARBY_COUNT,
   useNearbyClinics,
@@ -33,6 +36,9 @@ import {useOrigin} from '../../shared/hooks/useWhereabouts';
 import {useRegion} from '../../shared/redux/hooks';
 import {useOnline} from '../../shared/services';
 
+/** Leaves a visit in the next three days on the first screenful. */
+const FOLDED_COUNT = 2;
+
 export function NearbySection() {
   const {t} = useTranslation();
   const navigation = useNavigation();
@@ -41,6 +47,9 @@ export function NearbySection() {
   const words = usePlaceWords();
   const region = words.shortRegion(useRegion());
   const {data, error, refetch} = useNearbyClinics();
+  const hasVisit = useVisitsForHome().visits.length > 0;
+  const [unfolded, setUnfolded] = useState(false);
+  const folded = hasVisit && !unfolded;
 
   return (
     <Section
@@ -59,22 +68,24 @@ export function NearbySection() {
       }>
       {data || error ? (
         <RowsCard>
-          <Shortcuts />
-          {data?.clinics.map(clinic => (
-            <FacilityRow
-              key={clinic.id}
-              facility={clinic}
-              detail={dotted(
-                words.kind(clinic),
-                clinic.distanceKm !== null && formatDistance(clinic.distanceKm),
-              )}>
-              <OpenStatusText facility={clinic} />
-              <LiveTags
-                queue={clinic.queue}
-                bookingEnabled={clinic.bookingEnabled}
-              />
-            </FacilityRow>
-          ))}
+          {data?.clinics
+            .slice(0, folded ? FOLDED_COUNT : NEARBY_COUNT)
+            .map(clinic => (
+              <FacilityRow
+                key={clinic.id}
+                facility={clinic}
+                detail={dotted(
+                  words.kind(clinic),
+                  clinic.distanceKm !== null &&
+                    formatDistance(clinic.distanceKm),
+                )}>
+                <OpenStatusText facility={clinic} />
+                <LiveTags
+                  queue={clinic.queue}
+                  bookingEnabled={clinic.bookingEnabled}
+                />
+              </FacilityRow>
+            ))}
           {data?.clinics.length === 0 && (
             <ListRow
               icon={MapPin}
@@ -86,16 +97,26 @@ export function NearbySection() {
           {error && (online || !data) && (
             <FailureRow error={error} onRetry={refetch} />
           )}
+          <Shortcuts
+            onUnfold={
+              folded && data && data.clinics.length > FOLDED_COUNT
+                ? () => setUnfolded(true)
+                : undefined
+            }
+          />
         </RowsCard>
       ) : (
-        <SkeletonRows count={NEARBY_COUNT} height={words.english ? 115 : 95} />
+        <SkeletonRows
+          count={folded ? FOLDED_COUNT : NEARBY_COUNT}
+          height={words.english ? 115 : 95}
+        />
       )}
       {data && <WhenNoneIsOpen clinics={data.clinics} />}
     </Section>
   );
 }
 
-function Shortcuts() {
+function Shortcuts({onUnfold}: {onUnfold?: () => void}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {isPosition} = useOrigin();
@@ -117,6 +138,13 @@ function Shortcuts() {
           )}
           disabled={locating.isPending}
           onPress={() => locating.mutate()}
+        />
+      )}
+      {onUnfold && (
+        <TextButton
+          icon={ChevronDown}
+          label={t('home.nearby.more')}
+          onPress={onUnfold}
         />
       )}
     </View>

@@ -1,0 +1,47 @@
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import {useTranslation} from 'react-i18next';
+import {TextButton} from '../../components/Button';
+import {RowsCard} from '../../components/Card';
+import {ListRow} from '../../components/ListRow';
+import {Section} from '../../components/Section';
+import {FailureRow} from '../../components/states/Failure';
+import {SkeletonRows} from '../../components/states/Loading';
+import {VisitCard} from '../../components/visit/VisitCard';
+import {useVisitsForHome} from '../../network/appointments/useVisitsForHome';
+import {ROUTES} from '../../routes/names';
+import {useOpenTab} from '../../routes/useOpenTab';
+
+export function AppointmentsSection() {
+  const {t} = useTranslation();
+  const openTab = useOpenTab();
+  const {visits, query} = useVisitsForHome();
+
+  return (
+    <Section
+      title={t('appointments.nextThreeDays')}
+      action={
+        <TextButton
+          label={t('common.all')}
+          onPress={() => openTab({screen: ROUTES.Appointments})}
+        />
+      }>
+      {visits.map(visit => (
+        <VisitCard key={visit.id} visit={visit} />
+      ))}
+      {query.isLoading && <SkeletonRows count={1} />}
+      {!query.isLoading && visits.length === 0 && (
+        <RowsCard>
+          {query.isLoadingError ? (
+            <FailureRow error={query.error} onRetry={query.refetch} />
+          ) : (
+            <ListRow
+              icon={CalendarCheck}
+              title={t('appointments.none.upcoming')}
+              note={t('appointments.noneHint')}
+            />
+          )}
+        </RowsCard>
+      )}
+    </Section>
+  );
+}
