@@ -24,3 +24,7 @@ export function rowStatement<
     return row;
   };
 }
+
+/** Selects an instant as the API writes it, which spares a long list the driver's date parser. */
+export const isoInstant = (column: string) =>
+  `to_char(${column} AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;

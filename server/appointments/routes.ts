@@ -2,7 +2,11 @@ import {Router} from 'express';
 import {bookingRequest} from '../../domain/contract/appointment';
 import {uuid} from '../../domain/contract/fields';
 import {parseRequest} from '../../domain/contract/parseRequest';
-import {withFacilitiesAndQueues} from '../account/embedFacilities';
+import {
+  sendWithFacilities,
+  sendWithFacility,
+  addQueues,
+} from '../account/replies';
 import {userIdOf} from '../auth/sessions';
 import type {ServerContext} from '../context';
 import {selectAppointments} from './appointments';
@@ -14,19 +18,20 @@ export const appointmentRoutes = (context: ServerContext) =>
     .get('/appointments', async (request, response) => {
       const userId = await userIdOf(context, request);
       const rows = await selectAppointments(context.db, userId);
-      response.json({items: await withFacilitiesAndQueues(context, rows)});
+      await addQueues(context, rows);
+      await sendWithFacilities(response, context.directory, rows);
     })
     .post('/appointments', async (request, response) => {
       const userId = await userIdOf(context, request);
       const wanted = parseRequest(bookingRequest, request.body);
       const row = await book(context, userId, wanted);
-      const [appointment] = await withFacilitiesAndQueues(context, [row]);
-      response.status(201).json(appointment);
+      await addQueues(context, [row]);
+      await sendWithFacility(response.status(201), context.directory, row);
     })
     .post('/appointments/:id/cancel', async (request, response) => {
       const userId = await userIdOf(context, request);
       const id = parseRequest(uuid, request.params.id);
       const row = await cancel(context, userId, id);
-      const [appointment] = await withFacilitiesAndQueues(context, [row]);
-      response.json(appointment);
+      await addQueues(context, [row]);
+      await sendWithFacility(response, context.directory, row);
     });

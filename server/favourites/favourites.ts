@@ -5,21 +5,24 @@ import {
   mergePins,
 } from '../../domain/favourites';
 import {notFound} from '../../domain/refusals';
-import {withFacilitiesAndQueues} from '../account/embedFacilities';
 import {inAccount} from '../account/inAccount';
-import {rowStatement, statement} from '../account/statement';
+import {isoInstant, rowStatement, statement} from '../account/statement';
 import type {ServerContext} from '../context';
 import type {Database} from '../database/pool';
 
 type Key = [userId: string, facilityId: string];
 
-const selectFavourites = statement<
+// Pins are numbered afresh, since removing one leaves a gap.
+export const selectFavourites = statement<
   [userId: string],
-  Pick<Favourite, 'facilityId' | 'pinned' | 'addedAt'>
+  Omit<Favourite, 'facility' | 'queue'>
 >(
   'select-favourites',
-  `SELECT facility_id AS "facilityId", pin_order IS NOT NULL AS pinned, added_at AS "addedAt"
+  `SELECT user_id AS "userId", facility_id AS "facilityId", pin_order IS NOT NULL AS pinned,
+     CASE WHEN pin_order IS NOT NULL THEN row_number() OVER listing - 1 END::integer AS "pinOrder",
+     ${isoInstant('added_at')} AS "addedAt"
    FROM favourites WHERE user_id = $1
+   WINDOW listing AS (ORDER BY pin_order, added_at DESC, added_order DESC)
    ORDER BY pin_order, added_at DESC, added_order DESC`,
 );
 
@@ -60,22 +63,6 @@ const updatePins = statement<[userId: string, pins: string[]]>(
   `UPDATE favourites SET pin_order = array_position($2::text[], facility_id)
    WHERE user_id = $1 AND pin_order IS DISTINCT FROM array_position($2, facility_id)`,
 );
-
-export async function listFavourites(
-  context: ServerContext,
-  userId: string,
-): Promise<Favourite[]> {
-  const rows = await selectFavourites(context.db, userId);
-  // Numbered afresh, since removing a pinned favourite leaves a gap.
-  return withFacilitiesAndQueues(
-    context,
-    rows.map((row, index) => ({
-      userId,
-      ...row,
-      pinOrder: row.pinned ? index : null,
-    })),
-  );
-}
 
 export const addFavourite = (
   {db, now}: ServerContext,

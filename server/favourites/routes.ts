@@ -2,12 +2,13 @@ import {Router} from 'express';
 import {pinsRequest} from '../../domain/contract/favourite';
 import {facilityId} from '../../domain/contract/fields';
 import {parseRequest} from '../../domain/contract/parseRequest';
+import {addQueues, sendWithFacilities} from '../account/replies';
 import {userIdOf} from '../auth/sessions';
 import type {ServerContext} from '../context';
 import {
   addFavourite,
-  listFavourites,
   removeFavourite,
+  selectFavourites,
   setPins,
 } from './favourites';
 
@@ -15,7 +16,9 @@ export const favouriteRoutes = (context: ServerContext) =>
   Router()
     .get('/favourites', async (request, response) => {
       const userId = await userIdOf(context, request);
-      response.json({items: await listFavourites(context, userId)});
+      const favourites = await selectFavourites(context.db, userId);
+      await addQueues(context, favourites);
+      await sendWithFacilities(response, context.directory, favourites);
     })
     .put('/favourites/:facilityId', async (request, response) => {
       const userId = await userIdOf(context, request);

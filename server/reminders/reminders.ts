@@ -2,7 +2,7 @@ import type {Reminder, ReminderDraft} from '../../domain/contract/reminder';
 import {notFound} from '../../domain/refusals';
 import {checkReminder, type ReminderFacts} from '../../domain/reminders/rules';
 import {inAccount} from '../account/inAccount';
-import {rowStatement, statement} from '../account/statement';
+import {isoInstant, rowStatement, statement} from '../account/statement';
 import type {ServerContext} from '../context';
 import type {Database} from '../database/pool';
 
@@ -10,7 +10,7 @@ export type ReminderRow = Omit<Reminder, 'facility'>;
 type Key = [userId: string, id: string];
 
 const REMINDER = `id, user_id AS "userId", type, facility_id AS "facilityId",
-  appointment_id AS "appointmentId", title, fire_at AS "fireAt",
+  appointment_id AS "appointmentId", title, ${isoInstant('fire_at')} AS "fireAt",
   repeat_days AS "repeatDays", wall_clock AS "wallClock", note, active`;
 
 export const selectReminders = statement<[userId: string], ReminderRow>(

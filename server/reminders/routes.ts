@@ -1,9 +1,9 @@
 import {Router} from 'express';
 import {uuid} from '../../domain/contract/fields';
 import {parseRequest} from '../../domain/contract/parseRequest';
-import {reminderDraft, type Reminder} from '../../domain/contract/reminder';
+import {reminderDraft} from '../../domain/contract/reminder';
 import {nextFireAt, soonestFirst} from '../../domain/reminders/rules';
-import {summariesFor} from '../account/embedFacilities';
+import {sendWithFacilities, sendWithFacility} from '../account/replies';
 import {userIdOf} from '../auth/sessions';
 import type {ServerContext} from '../context';
 import {
@@ -13,35 +13,29 @@ import {
   type ReminderRow,
 } from './reminders';
 
-async function present(
-  context: ServerContext,
-  rows: ReminderRow[],
-): Promise<Reminder[]> {
-  const summaryOf = await summariesFor(context.directory, rows);
-  const now = context.now();
-  return rows
-    .map(row => ({
-      ...row,
-      fireAt: nextFireAt(row, now),
-      facility: row.facilityId ? summaryOf(row.facilityId) : null,
-    }))
-    .sort(soonestFirst);
-}
+const atNextTime = (reminder: ReminderRow, now: Date) => ({
+  ...reminder,
+  fireAt: nextFireAt(reminder, now),
+});
 
 export const reminderRoutes = (context: ServerContext) =>
   Router()
     .get('/reminders', async (request, response) => {
       const userId = await userIdOf(context, request);
       const rows = await selectReminders(context.db, userId);
-      response.json({items: await present(context, rows)});
+      const now = context.now();
+      const reminders = rows
+        .map(row => atNextTime(row, now))
+        .sort(soonestFirst);
+      await sendWithFacilities(response, context.directory, reminders);
     })
     .put('/reminders/:id', async (request, response) => {
       const userId = await userIdOf(context, request);
       const id = parseRequest(uuid, request.params.id);
       const draft = parseRequest(reminderDraft, request.body);
       const row = await saveReminder(context, userId, id, draft);
-      const [reminder] = await present(context, [row]);
-      response.json(reminder);
+      const reminder = atNextTime(row, context.now());
+      await sendWithFacility(response, context.directory, reminder);
     })
     .delete('/reminders/:id', async (request, response) => {
       const userId = await userIdOf(context, request);

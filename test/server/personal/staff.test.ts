@@ -92,9 +92,18 @@ describe('under the staff role', () => {
     const [, example] = /```sql\n(.*?)```/s.exec(
       readFileSync('docs/staff.md', 'utf8'),
     );
+    const {backend} = await world.signIn();
+    await backend.addFavourite(id);
+    expect(await backend.favourites()).toMatchObject([
+      {facility: {verified: false}, queue: null},
+    ]);
+
     await client.query(example.replaceAll('3521000000', id));
     await world.refresh();
 
+    expect(await backend.favourites()).toMatchObject([
+      {facility: {verified: true}, queue: {nowServing: 18}},
+    ]);
     expect(await world.guest.facility(id)).toMatchObject({
       verified: true,
       bookingEnabled: true,
