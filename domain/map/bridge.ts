@@ -29,7 +29,7 @@ const toPage = z.discriminatedUnion('type', [
   z.object({
     type: z.literal('selection'),
     id: facilityId.nullable(),
-    sheetHeight: z.number().min(0),
+    coveredBottom: z.number().min(0),
   }),
 ]);
 export type ToPage = z.infer<typeof toPage>;

@@ -14,8 +14,8 @@ interface Group extends Position {
 }
 
 /** No two markers are closer than this many points, so each is a whole touch target. */
-export const MARKER_SPACING = 46;
-export const MAX_MARKERS = 1000;
+const MARKER_SPACING = 46;
+const MAX_MARKERS = 1000;
 
 /** On the map, a degree of latitude in Taiwan is this much longer than one of longitude. */
 const STRETCH = 1.09;

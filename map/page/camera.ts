@@ -48,9 +48,9 @@ export function createCamera(map: MapView) {
       });
     },
 
-    /** Pans just enough that a sheet of this height does not hide the position. */
-    reveal(position: Position, sheetHeight: number) {
-      const lowest = map.getCanvas().clientHeight - sheetHeight - MARGIN;
+    /** Pans just enough that the sheet does not hide the position. */
+    reveal(position: Position, coveredBottom: number) {
+      const lowest = map.getCanvas().clientHeight - coveredBottom - MARGIN;
       const hiddenBy = map.project(position).y - lowest;
       if (hiddenBy > 0) {
         map.panBy([0, hiddenBy]);

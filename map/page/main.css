@@ -15,15 +15,14 @@ body {
 
 #credit {
   position: fixed;
-  bottom: calc(6px + var(--sheet-height, 0px));
-  left: 12px;
+  bottom: calc(6px + var(--covered-bottom, 0px));
+  left: 8px;
+  padding: 1px 5px;
+  border-radius: 4px;
+  background: var(--halo);
   max-width: calc(100% - 84px);
   color: var(--label);
   font-size: 10px;
-  text-shadow:
-    0 0 2px var(--halo),
-    0 0 2px var(--halo),
-    0 0 3px var(--halo);
   pointer-events: none;
 }
 

@@ -51,11 +51,11 @@ async function start() {
     }
   });
 
-  function select(id: string | null, sheetHeight: number) {
-    document.body.style.setProperty('--sheet-height', `${sheetHeight}px`);
+  function select(id: string | null, coveredBottom: number) {
+    document.body.style.setProperty('--covered-bottom', `${coveredBottom}px`);
     const selected = markers.select(id);
     if (selected) {
-      camera.reveal(selected, sheetHeight);
+      camera.reveal(selected, coveredBottom);
     }
   }
 
@@ -77,7 +77,7 @@ async function start() {
           ? positionDot.setLngLat(message.position).addTo(map)
           : positionDot.remove();
       case 'selection':
-        return select(message.id, message.sheetHeight);
+        return select(message.id, message.coveredBottom);
     }
   }
 

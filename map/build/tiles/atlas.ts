@@ -58,7 +58,7 @@ const village = ({VILLNAME, VILLENG}: Names) => ({
   class: 'village',
   // The source puts rare characters in brackets.
   name: VILLNAME?.replace(/[[\]]/g, ''),
-  name_en: VILLENG,
+  name_en: VILLENG ?? undefined,
 });
 
 /** A small number for each area that none of its neighbours has. */

@@ -1,6 +1,8 @@
-import {useState, type ReactNode} from 'react';
+import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
+import {useContext, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {Keyboard, StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import type {Marker} from '../../../domain/contract/markers';
 import type {SearchFilters} from '../../../domain/contract/search';
 import type {Position} from '../../../domain/distance';
@@ -15,6 +17,7 @@ import {PlaceSheet} from './PlaceSheet';
 import {useMapCamera} from './useMapCamera';
 import {useMapLook} from './useMapLook';
 import {useMapPage, useTellPage} from './useMapPage';
+import {useSelection} from './useSelection';
 
 interface Props {
   filters: SearchFilters;
@@ -32,21 +35,22 @@ export function FacilityMap({filters, focus, onUnavailable, children}: Props) {
   const {MapFrame} = useServices();
   const styles = useStyles();
   const [top, setTop] = useState(0);
-  const [places, setPlaces] = useState<Marker['places']>([]);
-  const [selectedId, setSelectedId] = useState<string | null>(null);
-  const [openSheetHeight, setOpenSheetHeight] = useState(0);
-  const sheetHeight = selectedId ? openSheetHeight : 0;
+  const [sheetHeight, setSheetHeight] = useState(0);
+  const {places, selectedId, select} = useSelection(filters);
+
+  // A tab bar keeps the map clear of the home bar.
+  const insets = useSafeAreaInsets();
+  const bottomInset =
+    useContext(BottomTabBarHeightContext) === undefined ? insets.bottom : 0;
+  const coveredBottom = selectedId ? sheetHeight : bottomInset;
 
   const page = useMapPage({onPick: pick, onUnavailable});
   const found = useMarkers(filters, page.area);
   const markers = found.markers ?? [];
 
   function pick(id: string | null) {
-    const marker = markers.find(each => each.places[0]?.id === id);
-    setSelectedId(marker ? id : null);
-    if (marker) {
-      setPlaces(marker.places);
-    }
+    Keyboard.dismiss();
+    select(markers.find(marker => marker.places[0]?.id === id));
   }
 
   function labelOf({count: number, places: [place]}: Marker) {
@@ -70,7 +74,7 @@ export function FacilityMap({filters, focus, onUnavailable, children}: Props) {
     type: 'markers',
     markers: markers.map(marker => ({...marker, label: labelOf(marker)})),
   });
-  useTellPage(page, {type: 'selection', id: selectedId, sheetHeight});
+  useTellPage(page, {type: 'selection', id: selectedId, coveredBottom});
 
   // The frame comes after what floats over it, so that a screen reader does not meet every marker first.
   return (
@@ -85,15 +89,17 @@ export function FacilityMap({filters, focus, onUnavailable, children}: Props) {
           <MapNotice {...found} onLookWider={() => camera.zoomBy(-2)} />
         )}
       </View>
-      <View style={[styles.controls, {bottom: sheetHeight + GUTTER}]}>
+      <View style={[styles.controls, {bottom: coveredBottom + GUTTER}]}>
         {!selectedId && <ZoomButtons onZoom={camera.zoomBy} />}
         <RecentreButton busy={camera.isLocating} onPress={camera.recentre} />
       </View>
       <PlaceSheet
         places={places}
         open={selectedId !== null}
-        onClose={() => setSelectedId(null)}
-        onHeight={setOpenSheetHeight}
+        emergency={filters.emergency}
+        bottomInset={bottomInset}
+        onClose={() => select()}
+        onHeight={setSheetHeight}
       />
       <MapFrame label={t('map.title')} {...page.frameProps} />
       {!page.ready && (

@@ -2,7 +2,7 @@ import {useIsFocused} from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import {Fragment} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, View} from 'react-native';
+import {AccessibilityInfo, ScrollView, View} from 'react-native';
 import Modal from 'react-native-modal';
 import type {Marker} from '../../../domain/contract/markers';
 import {GUTTER, themedStyles, useTheme} from '../../styles/theme';
@@ -15,19 +15,28 @@ import {PlaceSummary} from './PlaceSummary';
 interface Props {
   places: Marker['places'];
   open: boolean;
+  emergency?: boolean;
+  bottomInset: number;
   onClose(): void;
   onHeight(height: number): void;
 }
 
 /** A marker's places. It has no backdrop, so the map can still be moved and another marker tapped. */
-export function PlaceSheet({places, open, onClose, onHeight}: Props) {
+export function PlaceSheet({
+  places,
+  open,
+  emergency,
+  bottomInset,
+  onClose,
+  onHeight,
+}: Props) {
   const {t} = useTranslation();
   const styles = useStyles();
   const several = places.length > 1;
   const mayScroll = useTheme().largeType || several;
   const title = several
     ? t('map.marker.together', {number: places.length})
-    : places[0]?.name;
+    : (places[0]?.name ?? '');
   const closeButton = (
     <IconButton
       icon={X}
@@ -47,16 +56,16 @@ export function PlaceSheet({places, open, onClose, onHeight}: Props) {
       swipeDirection="down"
       swipeThreshold={40}
       propagateSwipe
+      onModalShow={() => AccessibilityInfo.announceForAccessibility(title)}
       onSwipeComplete={onClose}
       onBackButtonPress={onClose}
       style={styles.modal}>
       <View
         role="dialog"
         aria-label={title}
-        aria-live="polite"
         onAccessibilityEscape={onClose}
         onLayout={event => onHeight(event.nativeEvent.layout.height)}
-        style={styles.sheet}>
+        style={[styles.sheet, {paddingBottom: bottomInset}]}>
         <View style={styles.grip} />
         {several && (
           <View style={styles.heading}>
@@ -74,7 +83,11 @@ export function PlaceSheet({places, open, onClose, onHeight}: Props) {
             {places.map(place => (
               <Fragment key={place.id}>
                 {several && <Divider />}
-                <PlaceSummary place={place} beside={!several && closeButton} />
+                <PlaceSummary
+                  place={place}
+                  emergency={emergency}
+                  beside={!several && closeButton}
+                />
               </Fragment>
             ))}
           </View>

@@ -2,8 +2,9 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {Marker} from '../../../domain/contract/markers';
+import {useFacilityPage} from '../../network/facilities/useFacilityPage';
 import {useOpenFacility} from '../../network/facilities/useOpenFacility';
-import {usePlace} from '../../network/map/usePlace';
+import {useQueue} from '../../network/facilities/useQueue';
 import {useOrigin} from '../../shared/hooks/useWhereabouts';
 import {AppText} from '../AppText';
 import {Button} from '../Button';
@@ -13,17 +14,19 @@ import {PlaceRow} from './PlaceRow';
 
 interface Props {
   place: Marker['places'][number];
+  emergency?: boolean;
   /** Given when the place has the sheet to itself: a control to set beside its main button. */
   beside: ReactNode;
 }
 
-export function PlaceSummary({place, beside}: Props) {
+export function PlaceSummary({place, emergency, beside}: Props) {
   const {t} = useTranslation();
   const origin = useOrigin();
   const openFacility = useOpenFacility();
-  const {data, error, refetch} = usePlace(place.id);
+  const {facility, error, refetch} = useFacilityPage(place.id);
+  const {data: queue} = useQueue(place.id, facility?.listed === true);
 
-  if (!data) {
+  if (!facility) {
     return (
       <View style={Boolean(beside) && styles.roomForButton}>
         <AppText variant="strong">{place.name}</AppText>
@@ -32,12 +35,12 @@ export function PlaceSummary({place, beside}: Props) {
     );
   }
 
-  const {facility, queue} = data;
   return (
     <>
       <PlaceRow
         facility={facility}
         queue={queue}
+        emergency={emergency}
         origin={origin.isPosition ? origin : null}
       />
       {beside && (

@@ -1,6 +1,5 @@
 export const map = {
   title: ['院所地圖', 'Map of clinics, pharmacies and hospitals'],
-  openNow: ['現在有開', 'Open now'],
   showList: ['改用列表顯示', 'Show as a list'],
   showMap: ['改用地圖顯示', 'Show on the map'],
   zoomIn: ['放大', 'Zoom in'],
@@ -18,8 +17,6 @@ export const map = {
   },
   noneHere: ['這一帶沒有符合的院所', 'Nothing matches in this area'],
   lookWider: ['擴大範圍', 'Look wider'],
-  none: ['沒有符合的院所', 'Nothing matches'],
-  noneHint: ['請試試其他篩選條件', 'Try other filters.'],
   nearestToYou: ['離你最近的排在前面', 'Nearest first, from your position'],
   nearestToCentre: [
     '離{{region}}中心最近的排在前面',

@@ -58,7 +58,7 @@ export function MapHeader({filters, onFilters, showsMap, onToggle}: Props) {
         ))}
         <Chip
           role="checkbox"
-          label={t('map.openNow')}
+          label={t('search.filter.openNow')}
           selected={openNow}
           onPress={() => onFilters({type, openNow: !openNow || undefined})}
         />
@@ -73,10 +73,9 @@ const useStyles = themedStyles(({colors}) => ({
     alignItems: 'center',
     marginHorizontal: GUTTER,
     marginBottom: 6,
-    paddingRight: 2,
     borderRadius: RADIUS,
     backgroundColor: colors.card,
     boxShadow: floatingShadow(colors),
   },
-  search: {flex: 1, paddingRight: 0},
+  search: {flex: 1, gap: 7, paddingLeft: 11, paddingRight: 0},
 }));

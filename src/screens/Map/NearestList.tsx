@@ -12,7 +12,7 @@ import {FailureRow} from '../../components/states/Failure';
 import {Spinner} from '../../components/states/Loading';
 import {PendingBody} from '../../components/states/QueryBody';
 import {usePlaceWords} from '../../language/usePlaceWords';
-import {useNearestPlaces} from '../../network/map/useNearestPlaces';
+import {useSearch} from '../../network/facilities/useSearch';
 import {useOrigin} from '../../shared/hooks/useWhereabouts';
 import {useRegion} from '../../shared/redux/hooks';
 import {GUTTER, themedStyles} from '../../styles/theme';
@@ -28,8 +28,9 @@ export function NearestList({filters, mapFailed}: Props) {
   const styles = useStyles();
   const region = usePlaceWords().shortRegion(useRegion());
   const {lat, lng, isPosition} = useOrigin();
-  const query = useNearestPlaces({...filters, lat, lng});
-  const loadMore = () => query.fetchNextPage({cancelRefetch: false});
+  const query = useSearch(filters, {lat, lng});
+  const loadMore = () =>
+    query.hasNextPage && query.fetchNextPage({cancelRefetch: false});
 
   return (
     <>
@@ -46,8 +47,8 @@ export function NearestList({filters, mapFailed}: Props) {
       {query.data ? (
         <View style={styles.list}>
           <FlashList
-            key={JSON.stringify(filters)}
-            data={query.data}
+            key={JSON.stringify(query.data.filters)}
+            data={query.data.hits}
             keyExtractor={({id}) => id}
             renderItem={({item}) => (
               <PlaceRow
@@ -61,14 +62,14 @@ export function NearestList({filters, mapFailed}: Props) {
               <ListRow
                 icon={MapPinOff}
                 tone="quiet"
-                title={t('map.none')}
-                note={t('map.noneHint')}
+                title={t('search.none')}
+                note={t('search.noneFiltered')}
               />
             }
             ListFooterComponent={
               query.error ? (
                 <FailureRow error={query.error} onRetry={query.refetch} />
-              ) : query.hasNextPage ? (
+              ) : query.isFetchingNextPage ? (
                 <Spinner />
               ) : null
             }
