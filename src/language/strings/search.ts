@@ -1,1 +1,77 @@
-export const search = {} as const;
+export const search = {
+  prompt: ['名稱、科別、地區或電話', 'Name, specialty, place or number'],
+  filter: {
+    openNow: ['現在有開', 'Open now'],
+    region: ['縣市', 'Region'],
+    anyRegion: ['全臺灣', 'All Taiwan'],
+    type: ['類型', 'Type'],
+    anyType: ['所有類型', 'Any type'],
+    specialty: ['科別', 'Specialty'],
+    anySpecialty: ['所有科別', 'Any specialty'],
+    booking: ['可線上預約', 'Online booking'],
+    verified: ['已認證', 'Verified'],
+    emergency: ['設有急診', 'Emergency room'],
+    clear: ['清除篩選條件', 'Clear the filters'],
+  },
+  view: {
+    label: ['顯示方式', 'View'],
+    list: ['列表', 'List'],
+    map: ['地圖', 'Map'],
+  },
+  order: {
+    best: ['最相符、最近的在前', 'Best match first'],
+    nearest: ['最近的在前', 'Nearest first'],
+    searching: ['搜尋中…', 'Searching…'],
+  },
+  recent: ['最近搜尋', 'Recent searches'],
+  clearRecent: ['清除最近搜尋', 'Clear recent searches'],
+  needs: {
+    title: ['馬上需要', 'Right now'],
+    clinic: ['現在有看診的診所', 'Clinics open now'],
+    pharmacy: ['現在有營業的藥局', 'Pharmacies open now'],
+    booking: ['可以線上預約的院所', 'Places to book online'],
+    emergency: ['最近的急診醫院', 'Nearest emergency rooms'],
+  },
+  bySpecialty: ['依科別找', 'By specialty'],
+  tip: [
+    '也可以輸入簡稱（台大）、注音（ㄇㄐ）、地區加科別（東區 小兒科）、路名或電話號碼。',
+    'Short names (NTUH), pinyin, a place with a specialty (Taipei dentist) and phone numbers all work.',
+  ],
+  none: ['找不到符合的院所', 'Nothing found'],
+  noneHint: [
+    '試試少打幾個字，或改用科別、路名、電話號碼。',
+    'Try fewer words, or a specialty, a street or a phone number.',
+  ],
+  noneFiltered: ['篩選條件可能太嚴格了。', 'The filters may be hiding it.'],
+  unreadable: ['無法搜尋這段文字', 'That text cannot be searched'],
+  unreadableHint: [
+    '裡面有無法辨識的字元，請清除後重新輸入。',
+    'It holds a character that cannot be read. Clear it and type again.',
+  ],
+  more: ['顯示更多', 'Show more'],
+  missing: ['找不到你的診所？', 'Cannot find your clinic?'],
+  report: ['回報尚未收錄的院所', 'Report a missing clinic'],
+  noneOpen: ['附近現在沒有符合的院所開著', 'Nothing like this is open nearby'],
+  noneOpenHint: [
+    '不能等的話，請到急診或撥 119。',
+    'If it cannot wait, go to an emergency room or call 119.',
+  ],
+  showClosed: ['不限時間', 'Show all'],
+  fartherAway: ['較遠、現在有開', 'Open farther away'],
+  holiday: ['今天是國定假日', 'Today is a public holiday'],
+  holidayHint: [
+    '這裡只列出自行公布時間的院所。其他院所也可能有開，請先電話確認。',
+    'Only places that publish their own hours are listed. Others may be open: call first.',
+  ],
+  offline: {
+    saved: [
+      '搜尋需要網路。{{region}}電話簿已存在手機裡，現在就能查。',
+      'Search needs a connection. Your {{region}} phone book is on this phone.',
+    ],
+    unsaved: [
+      '搜尋需要網路。電話簿裡的常用專線和最近撥打仍可使用。',
+      'Search needs a connection. The phone book still has helplines and your recent calls.',
+    ],
+    phoneBook: ['改查電話簿', 'Look in the phone book'],
+  },
+} as const;

@@ -32,7 +32,7 @@ export const phoneBookCheckQuery = (
       const copy = await refreshPhoneBook(
         sources,
         region,
-        await client.fetchQuery(held),
+        await client.query(held),
       );
       client.setQueryData(held.queryKey, copy);
       return copy.checkedAt;

@@ -1,4 +1,4 @@
-import {useQueryClient} from '@tanstack/react-query';
+import {noop, useQueryClient} from '@tanstack/react-query';
 import {useEffect} from 'react';
 import {DAY_MS} from '../../../domain/taiwanTime';
 import {useRegion} from '../../shared/redux/hooks';
@@ -25,9 +25,10 @@ export function usePhoneBookUpkeep() {
     }
     const timer = setTimeout(async () => {
       if (Date.now() - (await readCheckedAt(storage, region)) > MAX_AGE_MS) {
-        await queryClient.prefetchQuery(
-          phoneBookCheckQuery({backend, storage}, region),
-        );
+        // The phone book tells of a failure when it is opened.
+        await queryClient
+          .query(phoneBookCheckQuery({backend, storage}, region))
+          .catch(noop);
       }
     }, DELAY_MS);
     return () => clearTimeout(timer);

@@ -1,0 +1,123 @@
+import Accessibility from 'lucide-react-native/icons/accessibility';
+import Copy from 'lucide-react-native/icons/copy';
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import Globe from 'lucide-react-native/icons/globe';
+import Landmark from 'lucide-react-native/icons/landmark';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Phone from 'lucide-react-native/icons/phone';
+import Receipt from 'lucide-react-native/icons/receipt';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {fold} from '../../../domain/readings/fold';
+import {websiteHost} from '../../../domain/websiteHost';
+import {AppText} from '../../components/AppText';
+import {RowsCard} from '../../components/Card';
+import {Icon, type IconShape} from '../../components/Icon';
+import {Touchable, type TouchableProps} from '../../components/Touchable';
+import {usePlaceWords} from '../../language/usePlaceWords';
+import type {KnownFacility} from '../../network/facilities/useFacilityPage';
+import {useFailureToast, useToast} from '../../shared/messages/toasts';
+import {useServices} from '../../shared/services';
+
+export function DetailsCard({facility}: {facility: KnownFacility}) {
+  const {t} = useTranslation();
+  const {device} = useServices();
+  const toast = useToast();
+  const tellFailure = useFailureToast();
+  const phone = usePlaceWords().phone(facility);
+  const {name, displayName, address, closed} = facility;
+  // Of a place that has closed down, only where it stood is still true.
+  const {
+    website,
+    registrationFee: amount,
+    stepFree,
+  }: Partial<KnownFacility> = closed ? {} : facility;
+  const host = website ? websiteHost(website) : null;
+
+  const copying = (text: string, label: string) => ({
+    icon: Copy,
+    'aria-label': `${text}, ${label}`,
+    onPress: () =>
+      device
+        .copy(text)
+        .then(() => toast({text: t('clinic.copied')}), tellFailure),
+  });
+
+  return (
+    <RowsCard>
+      <Detail
+        icon={MapPin}
+        text={address}
+        action={copying(address, t('clinic.copyAddress'))}
+      />
+      {facility.phone !== null && !closed && (
+        <Detail
+          icon={Phone}
+          text={phone}
+          action={copying(phone, t('clinic.copyPhone'))}
+        />
+      )}
+      {typeof amount === 'number' && (
+        <Detail
+          icon={Receipt}
+          text={amount > 0 ? t('clinic.fee', {amount}) : t('clinic.noFee')}
+        />
+      )}
+      {stepFree && <Detail icon={Accessibility} text={t('clinic.stepFree')} />}
+      {website && host ? (
+        <Detail
+          icon={Globe}
+          text={host}
+          action={{
+            icon: ExternalLink,
+            role: 'link',
+            'aria-label': t('clinic.website', {host}),
+            onPress: () =>
+              device
+                .openLink(website)
+                .catch(() => toast({text: t('clinic.cannotOpen')})),
+          }}
+        />
+      ) : null}
+      {fold(name) !== fold(displayName) && (
+        <Detail icon={Landmark} text={t('clinic.legalName', {name})} />
+      )}
+    </RowsCard>
+  );
+}
+
+interface DetailProps {
+  icon: IconShape;
+  text: string;
+  action?: TouchableProps & {icon: IconShape};
+}
+
+function Detail({icon, text, action}: DetailProps) {
+  const fact = (
+    <>
+      <Icon icon={icon} size={20} />
+      <AppText style={styles.text}>{text}</AppText>
+    </>
+  );
+  if (!action) {
+    return <View style={styles.row}>{fact}</View>;
+  }
+  const {icon: sign, ...touch} = action;
+  return (
+    <Touchable style={styles.row} {...touch}>
+      {fact}
+      <Icon icon={sign} size={18} color="quiet" />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 46,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingVertical: 10,
+  },
+  text: {flex: 1},
+});

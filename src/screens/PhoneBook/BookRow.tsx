@@ -1,0 +1,85 @@
+import {memo} from 'react';
+import {View} from 'react-native';
+import type {FacilitySummary} from '../../../domain/contract/facility';
+import type {LiveListing} from '../../../domain/contract/region';
+import {localTime} from '../../../domain/localTime';
+import {AppText} from '../../components/AppText';
+import {Divider} from '../../components/Card';
+import {FacilityRow} from '../../components/facility/FacilityRow';
+import {Highlighted} from '../../components/facility/Highlighted';
+import {LiveTags} from '../../components/facility/LiveTags';
+import {useCalendarWords} from '../../language/useCalendarWords';
+import {dotted, usePlaceWords} from '../../language/usePlaceWords';
+import {useNow} from '../../shared/hooks/useNow';
+import {GUTTER, themedStyles} from '../../styles/theme';
+import {INDEX_WIDTH} from './SideIndex';
+
+interface Props {
+  facility: FacilitySummary;
+  query: string;
+  live?: LiveListing;
+  calledAt?: string;
+  besideIndex: boolean;
+}
+
+/** The district and street tell namesakes apart. */
+export const BookRow = memo(function PlaceInBook({
+  facility,
+  query,
+  live,
+  calledAt,
+  besideIndex,
+}: Props) {
+  const words = usePlaceWords();
+  const styles = useStyles();
+  const {regionCode, district, street} = facility;
+  const where = [district && words.district(regionCode, district), street]
+    .filter(Boolean)
+    .join(words.english ? ', ' : '');
+
+  return (
+    <View style={[styles.row, besideIndex && styles.besideIndex]}>
+      <FacilityRow
+        facility={facility}
+        name={<Highlighted text={facility.displayName} query={query} />}
+        detail={
+          <Highlighted
+            text={dotted(words.kind(facility), where)}
+            query={query}
+            shortest={2}
+          />
+        }>
+        <AppText variant="note" color={facility.phone ? 'text' : 'quiet'}>
+          <Highlighted
+            text={words.phone(facility)}
+            query={query}
+            shortest={3}
+          />
+        </AppText>
+        {calledAt !== undefined && <CallTime calledAt={calledAt} />}
+        {live && (
+          <LiveTags queue={live.queue} bookingEnabled={live.bookingEnabled} />
+        )}
+      </FacilityRow>
+      <Divider />
+    </View>
+  );
+});
+
+function CallTime({calledAt}: {calledAt: string}) {
+  const {dayAndClock} = useCalendarWords();
+  return (
+    <AppText variant="note" color="quiet">
+      {dayAndClock(localTime(calledAt), localTime(useNow()).date)}
+    </AppText>
+  );
+}
+
+const useStyles = themedStyles(({colors}) => ({
+  row: {
+    paddingLeft: GUTTER,
+    paddingRight: GUTTER,
+    backgroundColor: colors.card,
+  },
+  besideIndex: {paddingRight: INDEX_WIDTH},
+}));
