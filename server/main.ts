@@ -6,7 +6,7 @@ import {createApi} from './api';
 import {forEachProvider, PROVIDER_RULES} from './auth/providers';
 import {runCommand} from './commands/runCommand';
 import {openDatabase, timeLimits} from './database/pool';
-import {requireMigrations} from './database/requireMigrations';
+import {requireMigrations} from './database/requirements';
 import {listen} from './listen';
 import {readSettings, serverSettings} from './settings';
 

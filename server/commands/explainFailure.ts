@@ -29,7 +29,7 @@ function explainRefusal({code, routine, message = ''}: Fault): string | null {
 }
 
 function explainNoConnection(fault: Fault): string | null {
-  const {code = '', syscall, address, port, message = ''} = fault;
+  const {code = '', syscall, address, port, path, message = ''} = fault;
   if (code === 'ERR_INVALID_URL' || fault instanceof URIError) {
     return `DATABASE_URL ${DATABASE_URL_FORM}.`;
   }
@@ -39,6 +39,9 @@ function explainNoConnection(fault: Fault): string | null {
   if (syscall === 'connect') {
     const place = [address, port].filter(Boolean).join(' port ');
     return `No PostgreSQL server answers at ${place}. Start it, or set DATABASE_URL to one that is running.`;
+  }
+  if (syscall === 'open') {
+    return `Cannot open ${path} (${code}). Check the path, and this user's rights to it.`;
   }
   if (/client password must be/.test(message)) {
     return `PostgreSQL needs a password. ${GIVE_PASSWORD}`;

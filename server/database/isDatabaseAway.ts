@@ -18,6 +18,7 @@ export interface Fault {
   syscall?: string;
   address?: string;
   port?: number;
+  path?: string;
   errors?: Fault[];
 }
 

@@ -3,8 +3,8 @@ import {parse} from 'node:querystring';
 import {json, type RequestHandler} from 'express';
 import {ApiError} from '../../domain/contract/errors';
 
-export const MAX_BODY_KB = 256;
-export const MAX_BODY_DEPTH = 8;
+const MAX_BODY_KB = 256;
+const MAX_BODY_DEPTH = 8;
 
 const MAX_BODY_BYTES = MAX_BODY_KB * 1024;
 

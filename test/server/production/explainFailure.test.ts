@@ -6,7 +6,10 @@ import {siblingDatabaseUrl} from '../../../dev/localDatabase';
 import {createScratchDatabase} from '../../../dev/scratchDatabase';
 import {explainFailure} from '../../../server/commands/explainFailure';
 import {openDatabase} from '../../../server/database/pool';
-import {requireMigrations} from '../../../server/database/requireMigrations';
+import {
+  requireMigratable,
+  requireMigrations,
+} from '../../../server/database/requirements';
 import {listen} from '../../../server/listen';
 import {readSettings, serverSettings} from '../../../server/settings';
 
@@ -152,6 +155,20 @@ test('no such database, and one that is not migrated', async () => {
   } finally {
     await drop();
   }
+});
+
+test.each([
+  [{encoding: 'SQL_ASCII', mayCreate: true}, /SQL_ASCII, not UTF8.*createdb/],
+  [{encoding: 'UTF8', mayCreate: false}, /may not create tables.*owner/],
+])('a database that cannot be migrated: %j', async (row, expected) => {
+  const db = {query: async () => ({rows: [row]})};
+  expect(await explain(() => requireMigratable(db))).toMatch(expected);
+});
+
+test('a missing certificate file', async () => {
+  expect(
+    await explainConnecting('postgresql://127.0.0.1/x?sslrootcert=missing.pem'),
+  ).toMatch(/^Cannot open missing\.pem \(ENOENT\)/);
 });
 
 test.each([
