@@ -9,6 +9,7 @@ import notifee, {
 } from 'react-native-notify-kit';
 import {planAlarms, type Alarm} from '../../../domain/reminders/planAlarms';
 import {lastTime, type Timing} from '../../../domain/reminders/times';
+import {DAY_MS, MINUTE_MS} from '../../../domain/taiwanTime';
 import {LIGHT} from '../../styles/colors';
 import {alarmId, reminderIdOf} from './alarmId';
 import {CHANNEL_ID, createChannel, systemWords} from './channel';
@@ -23,6 +24,8 @@ type Request = [Notification, TimestampTrigger];
 
 const ANDROID = Platform.OS === 'android';
 const MAX_PENDING = ANDROID ? 50 : 64;
+/** An inexact alarm rings late, and the library shows one up to a day old after a reboot. */
+const MAX_DELAY_MS = ANDROID ? DAY_MS : MINUTE_MS;
 
 /** Android reads a title and a body as HTML. */
 const asHtml = (text: string) =>
@@ -94,12 +97,13 @@ async function arm(alarm: Alarm<Scheduled>) {
   }
 }
 
-/** An inexact alarm can be past its time and still about to ring. */
-const lateAlarmIds = (reminders: Scheduled[], pending: string[], now: Date) =>
+/** Alarms that are past their time, and may still be about to ring. */
+const lateAlarmIds = (reminders: Scheduled[], now: Date) =>
   reminders.flatMap(reminder => {
     const time = lastTime(reminder, now);
-    const id = time && alarmId({reminder, time, lastPlanned: false});
-    return id && pending.includes(id) ? [id] : [];
+    return time && now.getTime() - time.getTime() < MAX_DELAY_MS
+      ? alarmId({reminder, time, lastPlanned: false})
+      : [];
   });
 
 async function clearShownExcept(schedule: Map<string, Scheduled>) {
@@ -114,7 +118,7 @@ export async function setAlarms(schedule: Map<string, Scheduled>) {
   const reminders = [...schedule.values()];
   const pending = await notifee.getTriggerNotificationIds();
   const now = new Date();
-  const late = ANDROID ? lateAlarmIds(reminders, pending, now) : [];
+  const late = lateAlarmIds(reminders, now).filter(id => pending.includes(id));
   const plan = planAlarms(reminders, now, MAX_PENDING - late.length);
   const wanted = new Set([...late, ...plan.map(alarmId)]);
 
@@ -126,9 +130,9 @@ export async function setAlarms(schedule: Map<string, Scheduled>) {
   await notifee.cancelTriggerNotifications(
     pending.filter(id => !wanted.has(id)),
   );
+  await clearShownExcept(schedule);
   await createChannel();
   for (const alarm of plan) {
     await arm(alarm);
   }
-  await clearShownExcept(schedule);
 }

@@ -12,8 +12,12 @@ import {CHANNEL_ID} from './channel';
 
 const ANDROID = Platform.OS === 'android';
 
-/** Android's answer is the same before the first prompt as after a refusal. */
 const ASKED_KEY = 'notifications:asked';
+
+/** Android prompts from version 13 (API 33), and answers the same before the prompt as after a refusal. */
+const hasPromptLeft = async () =>
+  Platform.OS !== 'android' ||
+  (Platform.Version >= 33 && !(await storage.getItem(ASKED_KEY)));
 
 export const permission: Permission = {
   async checkPermission() {
@@ -22,9 +26,10 @@ export const permission: Permission = {
       const blocked = await notifee.isChannelBlocked(CHANNEL_ID);
       return blocked ? 'denied' : 'granted';
     }
-    const asked = ANDROID && (await storage.getItem(ASKED_KEY));
     // The library's "denied" means that the system may still ask.
-    return status === RESULTS.DENIED && !asked ? 'askable' : 'denied';
+    return status === RESULTS.DENIED && (await hasPromptLeft())
+      ? 'askable'
+      : 'denied';
   },
   async requestPermission() {
     await requestNotifications(['alert', 'sound']);

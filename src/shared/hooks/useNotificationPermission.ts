@@ -12,8 +12,16 @@ export function useNotificationPermission() {
     queryFn: () => notifications.checkPermission(),
   });
 
+  /** Prompts only if the system never has. */
   const ask = async () => {
-    queryClient.setQueryData(queryKey, await notifications.requestPermission());
+    if (status === 'granted' || status === 'denied') {
+      return status;
+    }
+    const answer = await notifications
+      .requestPermission()
+      .catch(() => 'denied' as const);
+    queryClient.setQueryData(queryKey, answer);
+    return answer;
   };
 
   return {

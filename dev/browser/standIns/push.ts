@@ -1,0 +1,13 @@
+import type {Notifications} from '../../../src/shared/services/push';
+import {createMemoryPush} from '../../memoryPush';
+import {permissionFor} from './permission';
+
+export const memoryPush = createMemoryPush();
+setInterval(memoryPush.ringDue, 1000);
+
+export const {push} = memoryPush;
+
+export const notifications: Notifications = {
+  ...permissionFor('notifications'),
+  ...memoryPush.notifications,
+};
