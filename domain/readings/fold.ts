@@ -22,6 +22,10 @@ export function foldCharacter(character: string): string {
     // A rare ideograph is two UTF-16 units; a stand-in keeps every character at one.
     return String.fromCharCode(PRIVATE_USE.first + (code % PRIVATE_USE.count));
   }
+  // Normalising is slow on a phone, so the usual characters go without.
+  if (code < 0x80) {
+    return character.toLowerCase().replace(UNSEARCHABLE, '');
+  }
   const plain =
     code >= 0x4e00 && code <= 0x9fff
       ? character

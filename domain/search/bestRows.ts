@@ -1,42 +1,74 @@
+import {COST} from './costs';
 import type {Match} from './match';
-import {forEachRow} from './rowSet';
+import type {Nearness} from './nearness';
+import {forEachRowInBlock} from './rowSet';
 
 interface Ranked {
   row: number;
   cost: number;
-  farness: number;
+  length: number;
 }
 
 const byRank = (a: Ranked, b: Ranked) =>
-  a.cost - b.cost || a.farness - b.farness || a.row - b.row;
+  a.cost - b.cost || a.length - b.length || a.row - b.row;
 
 /** The first `count` allowed rows: better matches, then nearer ones, then lower rows. */
 export function bestRows(
-  {candidates, costOf, floor}: Match,
+  {candidates, costOf, favoured}: Match,
   isAllowed: (row: number) => boolean,
-  farnessOf: (row: number) => number,
+  {ofRow, ofBlock, nearestBlock}: Nearness,
   count: number,
 ): number[] {
   let kept: Ranked[] = [];
-  let last: Ranked = {row: 0, cost: Infinity, farness: -Infinity};
-  const trim = () => (kept = kept.sort(byRank).slice(0, count));
+  /** The last of the first `count` so far. */
+  let cutOff: Ranked | undefined;
+  /** Beyond this, only a favoured row can make the cut. */
+  let reach = Infinity;
 
-  function consider(row: number, farness: number) {
-    const cost = isAllowed(row) ? costOf(row) : Infinity;
-    if (cost < last.cost || (cost === last.cost && farness < last.farness)) {
-      kept.push({row, cost, farness});
-      if (kept.length === 2 * count) {
-        last = trim()[count - 1]!;
+  function trim() {
+    kept = kept.sort(byRank).slice(0, count);
+    cutOff = kept[count - 1];
+    reach = cutOff && cutOff.cost <= COST.plain ? cutOff.length : Infinity;
+  }
+
+  function consider(row: number) {
+    const ranked = {
+      row,
+      cost: isAllowed(row) ? costOf(row) : Infinity,
+      length: ofRow(row),
+    };
+    if (ranked.cost < Infinity && (!cutOff || byRank(ranked, cutOff) < 0)) {
+      if (kept.push(ranked) === 2 * count) {
+        trim();
       }
     }
   }
 
-  forEachRow(candidates, row => {
-    const farness = farnessOf(row);
-    // Once enough rows match as well as any can, farther ones need no scoring.
-    if (last.cost > floor || farness < last.farness) {
-      consider(row, farness);
+  function considerIfNear(row: number) {
+    if (ofRow(row) <= reach) {
+      consider(row);
     }
-  });
-  return trim().map(({row}) => row);
+  }
+
+  function visit(block: number) {
+    const rows = candidates[block]!;
+    if (rows !== 0) {
+      forEachRowInBlock(block, rows & favoured[block]!, consider);
+      if (ofBlock(block) <= reach) {
+        forEachRowInBlock(block, rows & ~favoured[block]!, considerIfNear);
+      }
+    }
+  }
+
+  // Outwards from the origin, so that the reach shrinks early.
+  for (let step = 0; step < candidates.length; step++) {
+    if (nearestBlock + step < candidates.length) {
+      visit(nearestBlock + step);
+    }
+    if (nearestBlock - step > 0) {
+      visit(nearestBlock - step - 1);
+    }
+  }
+  trim();
+  return kept.map(({row}) => row);
 }

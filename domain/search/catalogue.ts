@@ -43,6 +43,16 @@ export type ColumnOf<Row> = <Field extends keyof Row>(
 
 export type Catalogue = ReturnType<typeof createCatalogue>;
 
+function startsOf(names: string, sounds: string): string {
+  let starts = '';
+  let at = 0;
+  do {
+    starts += names.charAt(at) + sounds.charAt(at);
+    at = names.indexOf(NAME_BREAK, at) + 1;
+  } while (at > 0);
+  return starts;
+}
+
 /** What the matcher knows of a list of places. Each part is built when first used. */
 export function createCatalogue(
   size: number,
@@ -68,6 +78,11 @@ export function createCatalogue(
   const by = {
     character: once(() => new Postings(size, row => names()[row]!)),
     sound: once(() => new Postings(size, row => sounds()[row]!)),
+    /** The first character and sound of each name. */
+    start: once(
+      () => new Postings(size, row => startsOf(names()[row]!, sounds()[row]!)),
+    ),
+    hospitalLevel: postingsOf('hospitalLevel', itself),
     type: postingsOf('type', itself),
     specialty: postingsOf('specialties', specialties => specialties),
     region: postingsOf('regionCode', itself),
@@ -103,7 +118,10 @@ export function createCatalogue(
     names,
     sounds,
     addresses: once(() => column('address')),
-    hospitalLevels: once(() => column('hospitalLevel')),
+    hospitals: once(() => by.type().rowsOf(['hospital'])),
+    majorHospitals: once(() =>
+      by.hospitalLevel().rowsOf(['medicalCentre', 'regional']),
+    ),
     streets: once(() =>
       createDictionary(by.street().keys().flatMap(streetWords)),
     ),

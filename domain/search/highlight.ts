@@ -4,7 +4,6 @@ import {COST} from './costs';
 import {follower} from './follow';
 import {
   foldKeepingGaps,
-  isLetter,
   isWordEdge,
   readQuery,
   stepsWithTypos,
@@ -33,25 +32,28 @@ function runsIn(shown: string, query: Query): Run[] {
       follow(folded.text, sounds, from, start);
     }
     const isMeant = ({to, start, end, cost}: Run) =>
-      isLetter(folded.text[start])
-        ? isWordEdge(folded, start) &&
-          isWordEdge(query, from) &&
-          isWordEdge(query, to)
-        : end - start > 1 || cost === COST.plain || to - from === steps.length;
+      isWordEdge(folded, start) &&
+      isWordEdge(query, from) &&
+      isWordEdge(query, to) &&
+      (end - start > 1 || cost === COST.plain || to - from === steps.length);
     return runs
       .filter(isMeant)
       .sort((a, b) => b.to - a.to || a.cost - b.cost)[0];
   }
 
   const found: Run[] = [];
+  let isAllFound = true;
   for (let from = 0; from < steps.length;) {
     const run = longestFrom(from);
     if (run) {
       found.push(run);
+    } else {
+      isAllFound = false;
     }
     from = run?.to ?? from + 1;
   }
-  return found;
+  // Lone characters count when the whole query is there, as 榮總 is in 榮民總醫院.
+  return isAllFound ? found : found.filter(({start, end}) => end - start > 1);
 }
 
 /** Splits a text into the parts that a query matches, however it was typed, and the rest. */

@@ -5,7 +5,7 @@ import type {Catalogue} from './catalogue';
 import {COST} from './costs';
 import {phoneTerms} from './phoneTerms';
 import {readQuery, stepsWithTypos} from './query';
-import {allRows, keepRows, type RowSet} from './rowSet';
+import {allRows, keepRows, noRows, type RowSet} from './rowSet';
 import {createScorer, type Scorer} from './scorer';
 import {isKind} from './term';
 import {specialtiesUnder} from './vocabulary';
@@ -26,7 +26,7 @@ function matchText(catalogue: Catalogue, typed: string): Match {
   if (!query) {
     return {
       candidates: allRows(catalogue.size),
-      floor: COST.plain,
+      favoured: noRows(catalogue.size),
       costOf: () => COST.plain,
     };
   }

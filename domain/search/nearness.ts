@@ -1,9 +1,13 @@
-import type {FacilitySummary} from '../contract/facility';
+// Lengths here are straight lines through a globe of radius 1. They order places as the
+// haversine does, with no trigonometry for each.
 import type {Position} from '../distance';
+import {BLOCK_SIZE} from './rowSet';
 
 type Point = [x: number, y: number, z: number];
 
+/** Makes a place with no position the farthest from anywhere. */
 const OUT_IN_SPACE: Point = [9, 9, 9];
+const ROUNDING_MARGIN = 1e-12;
 
 function onGlobe({lat, lng}: Position): Point {
   const north = (lat * Math.PI) / 180;
@@ -15,26 +19,69 @@ function onGlobe({lat, lng}: Position): Point {
   ];
 }
 
-/**
- * Measures the squared straight line through the globe, which orders places as the haversine
- * does with no trigonometry for each. Places with no position are the farthest from anywhere.
- */
-export function createNearness(places: FacilitySummary[]) {
-  const points = new Float64Array(places.length * 3);
-  places.forEach(({lat, lng}, row) =>
-    points.set(
-      lat === null || lng === null ? OUT_IN_SPACE : onGlobe({lat, lng}),
-      row * 3,
-    ),
-  );
+const measureFrom =
+  ([x, y, z]: Point, points: Float64Array) =>
+  (index: number) => {
+    const dx = points[index * 3]! - x;
+    const dy = points[index * 3 + 1]! - y;
+    const dz = points[index * 3 + 2]! - z;
+    return Math.sqrt(dx * dx + dy * dy + dz * dz);
+  };
 
-  return (origin: Position) => {
-    const [x, y, z] = onGlobe(origin);
-    return (row: number) => {
-      const dx = points[row * 3]! - x;
-      const dy = points[row * 3 + 1]! - y;
-      const dz = points[row * 3 + 2]! - z;
-      return dx * dx + dy * dy + dz * dz;
+/** A place along the Z-order curve. Rows sorted by it have their neighbours in their own block. */
+export function zOrder(position: Position | null): number {
+  if (!position) {
+    return -1;
+  }
+  const north = (position.lat + 90) * 1024;
+  const east = (position.lng + 180) * 1024;
+  let order = 0;
+  for (let bit = 18; bit >= 0; bit--) {
+    order = order * 4 + ((north >> bit) & 1) * 2 + ((east >> bit) & 1);
+  }
+  return order;
+}
+
+export interface Nearness {
+  ofRow(row: number): number;
+  /** No row of the block is nearer than this. */
+  ofBlock(block: number): number;
+  nearestBlock: number;
+}
+
+export function createNearness(positions: (Position | null)[]) {
+  const points = positions.map(position =>
+    position ? onGlobe(position) : OUT_IN_SPACE,
+  );
+  const rows = Float64Array.from(points.flat());
+
+  // Each block fits in a ball around its first row.
+  const firsts = points.filter((_, row) => row % BLOCK_SIZE === 0);
+  const centres = Float64Array.from(firsts.flat());
+  const radii = Float64Array.from(firsts, (centre, block) => {
+    const first = block * BLOCK_SIZE;
+    const toRow = measureFrom(centre, rows);
+    const lengths = points
+      .slice(first, first + BLOCK_SIZE)
+      .map((_, at) => toRow(first + at));
+    return Math.max(...lengths) + ROUNDING_MARGIN;
+  });
+
+  return (origin: Position): Nearness => {
+    const toCentre = measureFrom(onGlobe(origin), centres);
+    let nearestBlock = 0;
+    let least = Infinity;
+    for (let block = 0; block < radii.length; block++) {
+      const length = toCentre(block);
+      if (length < least) {
+        least = length;
+        nearestBlock = block;
+      }
+    }
+    return {
+      ofRow: measureFrom(onGlobe(origin), rows),
+      ofBlock: block => toCentre(block) - radii[block]!,
+      nearestBlock,
     };
   };
 }

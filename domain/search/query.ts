@@ -7,6 +7,8 @@ import {tidy} from './tidy';
 export interface Step extends Choice {
   to: number;
   cost: number;
+  /** The codes of its characters and sounds, which never coincide. */
+  codes: Set<number>;
 }
 
 export interface Query {
@@ -21,16 +23,13 @@ export interface Query {
 const LONGEST_SYLLABLE = 'zhuang'.length;
 const INITIAL = /^(.|[zcs]h)$/;
 
-const step = (
-  {characters, sounds}: Choice,
-  to: number,
-  cost: number,
-): Step => ({
-  characters,
-  sounds,
-  to,
-  cost,
-});
+function step({characters, sounds}: Choice, to: number, cost: number): Step {
+  const codes = new Set<number>();
+  for (const accepted of characters + sounds) {
+    codes.add(accepted.charCodeAt(0));
+  }
+  return {characters, sounds, to, cost, codes};
+}
 
 function stepsFrom(from: number, text: string, gaps: Set<number>): Step[] {
   const steps = [

@@ -1,13 +1,16 @@
 /** A set of row numbers, one bit each. Sets that meet have the same size. */
 export type RowSet = Int32Array;
 
+/** The rows in each element of a set. */
+export const BLOCK_SIZE = 32;
+
 export const noRows = (size: number): RowSet =>
-  new Int32Array(Math.ceil(size / 32));
+  new Int32Array(Math.ceil(size / BLOCK_SIZE));
 
 export function allRows(size: number): RowSet {
   const rows = noRows(size).fill(-1);
-  if (size % 32) {
-    rows[rows.length - 1] = ~(-1 << (size % 32));
+  if (size % BLOCK_SIZE) {
+    rows[rows.length - 1] = ~(-1 << (size % BLOCK_SIZE));
   }
   return rows;
 }
@@ -20,28 +23,36 @@ export const hasRow = (rows: RowSet, row: number) =>
   (rows[row >> 5]! & (1 << (row & 31))) !== 0;
 
 export function addRows(rows: RowSet, more: RowSet) {
-  for (let word = 0; word < rows.length; word++) {
-    rows[word]! |= more[word]!;
+  for (let block = 0; block < rows.length; block++) {
+    rows[block]! |= more[block]!;
   }
 }
 
 export function addCommonRows(rows: RowSet, a: RowSet, b: RowSet) {
-  for (let word = 0; word < rows.length; word++) {
-    rows[word]! |= a[word]! & b[word]!;
+  for (let block = 0; block < rows.length; block++) {
+    rows[block]! |= a[block]! & b[block]!;
   }
 }
 
 export function keepRows(rows: RowSet, allowed: RowSet) {
-  for (let word = 0; word < rows.length; word++) {
-    rows[word]! &= allowed[word]!;
+  for (let block = 0; block < rows.length; block++) {
+    rows[block]! &= allowed[block]!;
+  }
+}
+
+export function forEachRowInBlock(
+  block: number,
+  rows: number,
+  visit: (row: number) => void,
+) {
+  for (let left = rows; left !== 0; left &= left - 1) {
+    visit((block + 1) * BLOCK_SIZE - 1 - Math.clz32(left & -left));
   }
 }
 
 /** Visits the rows in rising order. */
 export function forEachRow(rows: RowSet, visit: (row: number) => void) {
-  for (let word = 0; word < rows.length; word++) {
-    for (let bits = rows[word]!; bits !== 0; bits &= bits - 1) {
-      visit(word * 32 + 31 - Math.clz32(bits & -bits));
-    }
+  for (let block = 0; block < rows.length; block++) {
+    forEachRowInBlock(block, rows[block]!, visit);
   }
 }

@@ -1,17 +1,19 @@
-import {isIdeograph} from '../readings/fold';
-import {NAME_BREAK, type Catalogue} from './catalogue';
+import type {Catalogue} from './catalogue';
 import {COST} from './costs';
 import {follower} from './follow';
+import {createPlacing, type Run} from './placing';
 import type {Query} from './query';
-import {hasRow} from './rowSet';
-import {isKind, isPlace, type Term} from './term';
+import {addRows, hasRow, type RowSet} from './rowSet';
+import type {Term} from './term';
 
 export interface Scorer {
-  /** No row costs less. */
-  floor: number;
+  /** The only rows that can cost less than plain. */
+  favoured: RowSet;
   /** Infinity when the row does not match. */
   costOf(row: number): number;
 }
+
+const NO_MATCH = COST.limit + 1;
 
 /**
  * A row's cost is that of the cheapest way to cover the whole query with terms that
@@ -19,121 +21,96 @@ export interface Scorer {
  */
 export function createScorer(
   catalogue: Catalogue,
-  {text, gaps, steps}: Query,
+  query: Query,
   terms: Term[][],
 ): Scorer {
-  const {length} = text;
+  const {length} = query.text;
   const allNames = catalogue.names();
   const allSounds = catalogue.sounds();
-  const levels = catalogue.hospitalLevels();
-
-  // 醫院 asks for the nearest hospital, not for the best known.
-  const asksForKind = terms[0]?.some(
-    term => isKind(term) && term.to === length && term.cost <= COST.syllable,
+  const {favoured, costOf: costOfPlacing} = createPlacing(
+    catalogue,
+    query,
+    terms,
   );
-  const canNameOne = !asksForKind && length > 1;
-  const places = terms.map((starting, from) =>
-    starting.find(
-      term =>
-        isPlace(term) &&
-        term.cost <= COST.placeAlone &&
-        isIdeograph(text[from]!) &&
-        isIdeograph(text[term.to - 1]!),
-    ),
-  );
+  terms[0]
+    ?.filter(term => term.cost < COST.plain)
+    .forEach(term => addRows(favoured, term.rows));
 
-  // The run being followed. Shared, as a closure for each run would be most of the work.
-  let row = 0;
-  let names = '';
-  let from = 0;
-  let start = 0;
+  // Shared by every row and run, as making them anew would be most of the work.
+  const run: Run = {
+    row: 0,
+    names: '',
+    from: 0,
+    to: 0,
+    start: 0,
+    end: 0,
+    typingCost: 0,
+  };
+  const cheapestUpTo = new Int32Array(length + 1);
 
-  function costOfPlacing(to: number, end: number, typingCost: number) {
-    const startsName = start === 0 || names[start - 1] === NAME_BREAK;
-    const inside = startsName ? COST.plain : COST.insideName;
-    const isAll = to - from === length;
-
-    if (end - start === 1) {
-      if (isAll) {
-        return inside;
-      }
-      // One character among others is a surname, or else the last one typed so far.
-      if (
-        typingCost === COST.typo ||
-        (typingCost === COST.plain && text.indexOf(text[from]!) < from)
-      ) {
-        return Infinity;
-      }
-      if (startsName && typingCost <= COST.syllable) {
-        return COST.piece;
-      }
-      return to === length
-        ? COST.piece + inside + COST.strayCharacter
-        : Infinity;
+  function cover(from: number, to: number, cost: number) {
+    if (cheapestUpTo[from]! + cost < cheapestUpTo[to]!) {
+      cheapestUpTo[to] = cheapestUpTo[from]! + cost;
     }
-
-    const isMajor =
-      levels[row] === 'medicalCentre' || levels[row] === 'regional';
-    const place = places[from];
-    // 永康 牙醫 asks for a district, while 永康牙醫 may as well be a name.
-    if (place && gaps.has(place.to) && !levels[row]) {
-      return COST.piece + inside;
-    }
-    if (isAll && canNameOne) {
-      if (startsName && (end === names.length || names[end] === NAME_BREAK)) {
-        return COST.wholeName;
-      }
-      if (isMajor && (startsName || typingCost !== COST.unfinishedSyllable)) {
-        return COST.majorHospital;
-      }
-    }
-    if (place && to >= place.to && canNameOne) {
-      return hasRow(place.rows, row) ? COST.namedAfterItsPlace : COST.plain;
-    }
-    if (isAll) {
-      return inside;
-    }
-    return isMajor ? COST.majorHospitalPiece : COST.piece + inside;
   }
 
-  /** The cheapest way yet to cover the query up to each position. */
-  const cheapest = new Array<number>(length + 1);
-  function reach(to: number, cost: number) {
-    const total = cheapest[from]! + cost;
-    if (total < cheapest[to]! && total <= COST.limit) {
-      cheapest[to] = total;
+  const follow = follower(query.steps, (to, end, typingCost) => {
+    run.to = to;
+    run.end = end;
+    run.typingCost = typingCost;
+    cover(run.from, to, typingCost + costOfPlacing(run));
+  });
+
+  function coverWithTerms(row: number, from: number) {
+    const starting = terms[from]!;
+    for (let at = 0; at < starting.length; at++) {
+      const term = starting[at]!;
+      if (hasRow(term.rows, row)) {
+        cover(from, term.to, term.cost);
+      }
     }
   }
-  const follow = follower(steps, (to, end, cost) =>
-    reach(to, cost + costOfPlacing(to, end, cost)),
-  );
 
-  const floor = canNameOne ? COST.wholeName : COST.plain;
+  function coverWithNames(row: number, from: number) {
+    const names = allNames[row]!;
+    const sounds = allSounds[row]!;
+    run.row = row;
+    run.names = names;
+    run.from = from;
+    for (let start = 0; start < names.length; start++) {
+      run.start = start;
+      follow(names, sounds, from, start);
+    }
+  }
 
-  function costOf(candidate: number) {
-    row = candidate;
-    names = allNames[row]!;
-    cheapest.fill(Infinity)[0] = 0;
-    for (from = 0; from < length; from++) {
-      if (cheapest[from] === Infinity) {
-        continue;
-      }
-      const starting = terms[from]!;
-      for (let at = 0; at < starting.length; at++) {
-        const term = starting[at]!;
-        if (hasRow(term.rows, row)) {
-          reach(term.to, term.cost);
+  function cheapestCover(row: number, withNames: boolean) {
+    cheapestUpTo.fill(NO_MATCH)[0] = 0;
+    for (let from = 0; from < length; from++) {
+      // Only a run from the query's start can cost less than nothing.
+      if (cheapestUpTo[from]! < cheapestUpTo[length]!) {
+        coverWithTerms(row, from);
+        if (withNames) {
+          coverWithNames(row, from);
         }
       }
-      for (start = 0; start < names.length; start++) {
-        if (cheapest[length]! <= floor) {
-          return floor;
-        }
-        follow(names, allSounds[row]!, from, start);
-      }
     }
-    return Math.max(floor, cheapest[length]!);
+    return cheapestUpTo[length]!;
   }
 
-  return {floor, costOf};
+  const startsWithPlainTerm = terms[0]?.some(term => term.cost === COST.plain);
+
+  function costOf(row: number) {
+    // The thousands that match 牙醫診所 by its words need no look at their names.
+    if (
+      startsWithPlainTerm &&
+      !hasRow(favoured, row) &&
+      cheapestCover(row, false) === COST.plain
+    ) {
+      return COST.plain;
+    }
+    const cost = cheapestCover(row, true);
+    return cost < NO_MATCH ? cost : Infinity;
+  }
+
+  return {favoured, costOf};
 }

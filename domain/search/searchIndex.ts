@@ -12,7 +12,7 @@ import {bestRows} from './bestRows';
 import {CATALOGUED_FIELDS, createCatalogue} from './catalogue';
 import {match} from './match';
 import {namesOf} from './names';
-import {createNearness} from './nearness';
+import {createNearness, zOrder} from './nearness';
 import {forEachRow} from './rowSet';
 
 export interface SearchIndex {
@@ -24,7 +24,7 @@ export interface SearchIndex {
     hits: {facility: Facility; distanceKm: number | null}[];
     hasMore: boolean;
   };
-  /** Every match, in order of id. */
+  /** Every match, unranked. */
   matching(filters: SearchFilters, now: Date): Facility[];
   /** Swaps in a facility's new state. False when that takes a new index, as a new name does. */
   replace(facility: Facility): boolean;
@@ -44,10 +44,12 @@ const positionOf = ({
   typeof lat === 'number' && typeof lng === 'number' ? {lat, lng} : null;
 
 export function createSearchIndex(facilities: Facility[]): SearchIndex {
-  // In order of id, so that every process breaks a tie the same way.
+  // Then by id, so that every process breaks a tie the same way.
   const places = facilities
     .filter(facility => !facility.closed)
-    .sort((a, b) => (a.id < b.id ? -1 : 1));
+    .map(place => ({place, order: zOrder(positionOf(place))}))
+    .sort((a, b) => a.order - b.order || (a.place.id < b.place.id ? -1 : 1))
+    .map(({place}) => place);
   const rowOfId = new Map(places.map(({id}, row) => [id, row]));
   const names = places.map(namesOf);
   const catalogue = createCatalogue(
@@ -55,7 +57,7 @@ export function createSearchIndex(facilities: Facility[]): SearchIndex {
     field => places.map(place => place[field]),
     field => names.map(name => name[field]),
   );
-  const farnessFrom = createNearness(places);
+  const nearnessTo = createNearness(places.map(positionOf));
 
   /** The filters on what staff change, which are not indexed. */
   function allowedBy({openNow, booking, verified}: SearchFilters, now: Date) {
@@ -73,7 +75,7 @@ export function createSearchIndex(facilities: Facility[]): SearchIndex {
       const rows = bestRows(
         match(catalogue, request),
         allowedBy(request, now),
-        farnessFrom(origin ?? REGIONS[request.region ?? DEFAULT_REGION]),
+        nearnessTo(origin ?? REGIONS[request.region ?? DEFAULT_REGION]),
         end + 1,
       );
       const hits = rows.slice(end - PAGE_SIZE, end).map(row => {

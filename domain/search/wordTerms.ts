@@ -4,7 +4,7 @@ import {ENGLISH_KEY_LENGTH, type Meaning, type Word} from './dictionary';
 import {follower} from './follow';
 import {isLetter, isWordEdge, type Query} from './query';
 import {noRows} from './rowSet';
-import {isPlace, type Term} from './term';
+import {isKind, isPlace, type Term} from './term';
 import {vocabulary} from './vocabulary';
 
 type OnWord = (
@@ -26,7 +26,13 @@ function findChineseWords(query: Query, catalogue: Catalogue, onWord: OnWord) {
     let word: Word;
     const follow = follower(steps, (to, end, cost) => {
       if (end === word.text.length) {
-        onWord(word.meaning, from, to, cost);
+        const isGuess = cost === COST.unfinishedSyllable;
+        onWord(
+          word.meaning,
+          from,
+          to,
+          isGuess ? COST.nearlyFinishedWord : cost,
+        );
       } else if (to === length && end >= SHORTEST_UNFINISHED.chinese) {
         onWord(word.meaning, from, to, cost + COST.unfinishedWord);
       }
@@ -75,6 +81,17 @@ function costAlone(meaning: Meaning, typingCost: number) {
   return isPlace(meaning) ? COST.placeAlone : 0;
 }
 
+/** 兒童牙醫 is one specialty, not paediatrics and dentistry. */
+function withoutPartsOfKinds(terms: Term[]): Term[] {
+  const kinds = terms.filter(term => isKind(term) && term.cost === COST.plain);
+  const isPart = ({from, to}: Term) =>
+    kinds.some(
+      kind =>
+        kind.from <= from && to <= kind.to && to - from < kind.to - kind.from,
+    );
+  return terms.filter(term => !isKind(term) || !isPart(term));
+}
+
 /** The query's words for types, specialties, places and streets, and those of English names. */
 export function wordTerms(query: Query, catalogue: Catalogue): Term[] {
   const terms = new Map<string, Term>();
@@ -98,5 +115,5 @@ export function wordTerms(query: Query, catalogue: Catalogue): Term[] {
   };
   findChineseWords(query, catalogue, onWord);
   findEnglishWords(query, catalogue, onWord);
-  return [...terms.values()];
+  return withoutPartsOfKinds([...terms.values()]);
 }

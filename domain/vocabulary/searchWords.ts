@@ -13,7 +13,7 @@ export const TYPE_WORDS: Record<FacilityType, Synonyms> = {
     zh: '藥局 藥房 藥店 西藥房 健保藥局 藥師 領藥 買藥 處方箋 慢箋',
     en: 'pharmacy, pharmacist, drugstore, chemist, prescription',
   },
-  hospital: {zh: '醫院 大醫院 病院 住院', en: 'hospital'},
+  hospital: {zh: '醫院 病院 住院', en: 'hospital'},
 };
 
 export const EMERGENCY_WORDS: Synonyms = {
@@ -41,8 +41,12 @@ export const SPECIALTY_WORDS: Record<string, Synonyms> = {
     en: 'ENT, otolaryngology, otolaryngologist, ear, nose, throat, sore throat, cold, cough',
   },
   牙科: {
-    zh: '牙醫 牙醫師 齒科 牙齒 看牙 牙痛 蛀牙 洗牙 拔牙 補牙 植牙 假牙 智齒 根管治療',
+    zh: '牙醫 牙醫師 齒科 牙齒 看牙 看牙醫 牙痛 蛀牙 洗牙 拔牙 補牙 植牙 假牙 智齒 根管治療',
     en: 'dentist, dental, tooth, teeth, toothache',
+  },
+  兒童牙科: {
+    zh: '兒童牙醫 小兒牙科 小兒牙醫',
+    en: 'paediatric dentist, pediatric dentist, kids dentist',
   },
   齒顎矯正科: {zh: '矯正 牙齒矯正 牙套', en: 'orthodontist, braces'},
   中醫一般科: {

@@ -19,34 +19,33 @@ export interface Changes {
 }
 
 type FacilityRow = Omit<Facility, 'hours'> & {hours: unknown};
-type RemovedRow = {id: string; type: null};
 
-const COLUMNS = `
-  id, type, name, display_name AS "displayName", name_en AS "nameEn", specialties,
-  region_code AS "regionCode", district, street, address,
-  phone, phone_extension AS "phoneExtension", lat, lng, hours,
-  usual_week AS "usualWeek", usual_week_note AS "usualWeekNote",
-  usual_week_date AS "usualWeekDate", listed, verified,
-  booking_enabled AS "bookingEnabled", closed, hospital_level AS "hospitalLevel",
-  has_emergency_room AS "hasEmergencyRoom", psychiatric, step_free AS "stepFree",
-  registration_fee AS "registrationFee", website, source,
-  source_date AS "sourceDate", updated_at AS "updatedAt"`;
+/** Keeps each query well inside the pool's time limit, however large the directory. */
+const BATCH_SIZE = 2000;
+
+const FACILITIES = `
+  SELECT id, type, name, display_name AS "displayName", name_en AS "nameEn", specialties,
+    region_code AS "regionCode", district, street, address,
+    phone, phone_extension AS "phoneExtension", lat, lng, hours,
+    usual_week AS "usualWeek", usual_week_note AS "usualWeekNote",
+    usual_week_date AS "usualWeekDate", listed, verified,
+    booking_enabled AS "bookingEnabled", closed, hospital_level AS "hospitalLevel",
+    has_emergency_room AS "hasEmergencyRoom", psychiatric, step_free AS "stepFree",
+    registration_fee AS "registrationFee", website, source,
+    source_date AS "sourceDate", updated_at AS "updatedAt"
+  FROM facilities WHERE id = ANY($1)`;
 
 const CHECKPOINT = `
   SELECT pg_current_snapshot()::text AS snapshot,
          ARRAY(SELECT code FROM regions WHERE live) AS "liveRegions"`;
 
 // The upper bound passes over transaction ids that a dump brought from another cluster.
-const CHANGED_SINCE = `
-  SELECT ${COLUMNS}
-  FROM (
-    SELECT id FROM facility_changes
-    WHERE changed_in >= pg_snapshot_xmin($1) AND changed_in < pg_snapshot_xmax($2)
-      AND NOT pg_visible_in_snapshot(changed_in, $1)
-    UNION
-    SELECT id FROM facilities WHERE listed AND region_code = ANY($3)
-  ) AS changed
-  LEFT JOIN facilities USING (id)`;
+const CHANGED_IDS = `
+  SELECT id FROM facility_changes
+  WHERE changed_in >= pg_snapshot_xmin($1) AND changed_in < pg_snapshot_xmax($2)
+    AND NOT pg_visible_in_snapshot(changed_in, $1)
+  UNION
+  SELECT id FROM facilities WHERE listed AND region_code = ANY($3)`;
 
 const openingHours = openingPeriod.array();
 
@@ -76,19 +75,25 @@ export async function loadChanges(
   db: Queryable,
   since?: Checkpoint,
 ): Promise<Changes> {
-  // Taken first: a commit between the two queries may be read twice, but is never missed.
+  // Taken first: a commit that lands meanwhile may be read twice, but is never missed.
   const checkpoint = (await db.query<Checkpoint>(CHECKPOINT)).rows[0]!;
-  const {rows} = await db.query<FacilityRow | RemovedRow>(
-    since ? CHANGED_SINCE : `SELECT ${COLUMNS} FROM facilities`,
+  const touched = await db.query<{id: string}>(
+    since ? CHANGED_IDS : 'SELECT id FROM facilities ORDER BY id',
     since && [
       since.snapshot,
       checkpoint.snapshot,
       regionsSwitched(since, checkpoint),
     ],
   );
-  return {
-    checkpoint,
-    changed: rows.flatMap(row => (row.type ? toFacility(row, checkpoint) : [])),
-    removedIds: rows.filter(row => !row.type).map(row => row.id),
-  };
+  const ids = touched.rows.map(({id}) => id);
+
+  const changed: Facility[] = [];
+  for (let from = 0; from < ids.length; from += BATCH_SIZE) {
+    const {rows} = await db.query<FacilityRow>(FACILITIES, [
+      ids.slice(from, from + BATCH_SIZE),
+    ]);
+    changed.push(...rows.map(row => toFacility(row, checkpoint)));
+  }
+  const present = new Set(changed.map(({id}) => id));
+  return {checkpoint, changed, removedIds: ids.filter(id => !present.has(id))};
 }

@@ -15,7 +15,7 @@ export function facilityRoutes({db, directory, now}: ServerContext): Router {
   function facilityOf(id: string) {
     const facility = directory.find(id);
     if (!facility) {
-      throw new ApiError('not_found', 'There is no such facility');
+      throw new ApiError('not_found', 'There is no such facility.');
     }
     return facility;
   }

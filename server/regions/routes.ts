@@ -10,7 +10,7 @@ import {createPhoneBookShelf} from './phoneBooks';
 function regionOf(code: string) {
   const region = regionCode.safeParse(code).data;
   if (!region) {
-    throw new ApiError('not_found', 'There is no such region');
+    throw new ApiError('not_found', 'There is no such region.');
   }
   return region;
 }
