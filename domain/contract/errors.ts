@@ -22,6 +22,7 @@ export const STATUS_OF_ERROR = {
   too_many_requests: 429,
   internal: 500,
   database_away: 503,
+  provider_away: 503,
 } as const;
 
 export type ErrorCode = keyof typeof STATUS_OF_ERROR;

@@ -26,7 +26,7 @@ const keyFinder =
       }
       log.error({provider, err: error}, 'signing keys unavailable');
       throw new ApiError(
-        'database_away',
+        'provider_away',
         `${PROVIDER_RULES[provider].name} could not be reached to check the sign-in. Try again shortly.`,
       );
     }

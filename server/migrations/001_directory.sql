@@ -86,4 +86,3 @@ SELECT facilities.id, facilities.region_code, facilities.booking_enabled
 FROM facilities
 JOIN regions ON regions.code = facilities.region_code
 WHERE facilities.listed AND regions.live AND NOT facilities.closed;
-CREATE INDEX ON facilities (region_code) WHERE listed;
