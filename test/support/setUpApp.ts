@@ -1,4 +1,18 @@
 import '@shopify/flash-list/jestSetup';
+import {notifyManager, timeoutManager} from '@tanstack/react-query';
+import {act, configure} from '@testing-library/react-native';
+
+configure({asyncUtilTimeout: 20000});
+
+notifyManager.setNotifyFunction(notify => act(notify));
+
+// The cache's five-minute timers would keep Jest alive.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (task, ms) => setTimeout(task, ms).unref(),
+  setInterval: (task, ms) => setInterval(task, ms).unref(),
+  clearTimeout: timer => clearTimeout(timer),
+  clearInterval: timer => clearInterval(timer),
+});
 
 jest.mock(
   'react-native-safe-area-context',

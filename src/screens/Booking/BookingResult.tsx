@@ -10,7 +10,7 @@ import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {NoticeCard} from '../../components/NoticeCard';
 import {ReminderOffer} from '../../components/ReminderOffer';
-import {Body, Footer} from '../../components/Screen';
+import {Body} from '../../components/Screen';
 import {Figures} from '../../components/visit/Figures';
 import {dotted, usePlaceWords} from '../../language/usePlaceWords';
 import {useVisitTime} from '../../language/useVisitTime';
@@ -41,51 +41,42 @@ export function BookingResult({booked, onChooseAgain}: Props) {
   }, [title]);
 
   return (
-    <>
-      <Body centred>
-        <NoticeCard
-          icon={calledOff ? CalendarX : standingIcon}
-          tone={calledOff ? 'danger' : 'brand'}
-          title={title}>
-          <View>
-            <AppText variant="strong" centred>
-              {dotted(
-                visitTime(visit.start),
-                visit.memberName ?? t('family.self'),
-              )}
-            </AppText>
-            <AppText color="quiet" centred>
-              {spokenName(visit.facility)}
-            </AppText>
-          </View>
-          {status === 'confirmed' && ticketNo !== null && (
-            <Figures
-              figures={[
-                {label: t('appointments.queue.ticket'), value: ticketNo},
-              ]}
-            />
-          )}
-          {status === 'pending' && (
-            <AppText variant="note" color="quiet" centred>
-              {t('booking.pendingMessage')}
-            </AppText>
-          )}
-          {calledOff && (
-            <Button
-              label={t('booking.chooseAnother')}
-              onPress={onChooseAgain}
-            />
-          )}
-        </NoticeCard>
-        <ReminderOffer appointmentId={visit.id} />
-      </Body>
-      <Footer>
-        <Button
-          kind="tinted"
-          label={t('common.done')}
-          onPress={() => openTab({screen: ROUTES.Home})}
-        />
-      </Footer>
-    </>
+    <Body centred>
+      <NoticeCard
+        icon={calledOff ? CalendarX : standingIcon}
+        tone={calledOff ? 'danger' : 'brand'}
+        title={title}>
+        <View>
+          <AppText variant="strong" centred>
+            {dotted(
+              visitTime(visit.start),
+              visit.memberName ?? t('family.self'),
+            )}
+          </AppText>
+          <AppText color="quiet" centred>
+            {spokenName(visit.facility)}
+          </AppText>
+        </View>
+        {status === 'confirmed' && ticketNo !== null && (
+          <Figures
+            figures={[{label: t('appointments.queue.ticket'), value: ticketNo}]}
+          />
+        )}
+        {status === 'pending' && (
+          <AppText variant="note" color="quiet" centred>
+            {t('booking.pendingMessage')}
+          </AppText>
+        )}
+        {calledOff && (
+          <Button label={t('booking.chooseAnother')} onPress={onChooseAgain} />
+        )}
+      </NoticeCard>
+      <ReminderOffer appointmentId={visit.id} />
+      <Button
+        kind="plain"
+        label={t('common.done')}
+        onPress={() => openTab({screen: ROUTES.Home})}
+      />
+    </Body>
   );
 }

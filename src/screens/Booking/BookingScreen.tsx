@@ -28,7 +28,13 @@ export function BookingScreen({route: {params}}: ScreenProps<'Booking'>) {
   const content = () => {
     if (booking.data) {
       return (
-        <BookingResult booked={booking.data} onChooseAgain={booking.reset} />
+        <BookingResult
+          booked={booking.data}
+          onChooseAgain={() => {
+            booking.reset();
+            void offer.refetch();
+          }}
+        />
       );
     }
     if (!offer.data || !members.data) {

@@ -7,6 +7,7 @@ import {intentSlice} from './intent';
 import {preferencesSlice} from './preferences';
 import {recentsSlice} from './recents';
 import {reminderMarksSlice} from './reminderMarks';
+import {SAVED_SHAPES} from './savedShapes';
 import {waterQueueSlice} from './waterQueue';
 
 /** Raise this, with a redux-persist migration, when a saved slice changes shape. */
@@ -15,17 +16,22 @@ const STATE_VERSION = 1;
 /** The state that only this device knows. */
 export function createDeviceStore(storage: DeviceStorage) {
   // Each slice has a row of its own, so damage to one spares the rest.
-  const saved = <State>(slice: {name: string; reducer: Reducer<State>}) =>
+  const saved = <State>(slice: {
+    name: keyof typeof SAVED_SHAPES;
+    reducer: Reducer<State>;
+  }) =>
     persistReducer(
       {
         key: slice.name,
         keyPrefix: 'state:',
         version: STATE_VERSION,
         storage,
+        migrate: async state =>
+          SAVED_SHAPES[slice.name].partial().safeParse(state).success
+            ? state
+            : undefined,
         // After a time-out, redux-persist would write an empty state over the saved one.
         timeout: 0,
-        // The storage itself tells the person of a failed write.
-        writeFailHandler: () => {},
       },
       slice.reducer,
     );
