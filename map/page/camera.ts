@@ -5,7 +5,8 @@ import type {Viewport} from '../../domain/map/viewport';
 /** A few minutes' walk each way. */
 const WALKING_ZOOM = 15;
 const CLUSTER_ZOOM_STEP = 2;
-const MARGIN = 48;
+/** Keeps a marker clear of the buttons at the map's edge. */
+const MARGIN = 88;
 
 export function createCamera(map: MapView) {
   let coveredTop = 0;
@@ -50,7 +51,8 @@ export function createCamera(map: MapView) {
 
     /** Pans just enough that the sheet does not hide the position. */
     reveal(position: Position, coveredBottom: number) {
-      const lowest = map.getCanvas().clientHeight - coveredBottom - MARGIN;
+      const bottom = map.getCanvas().clientHeight - coveredBottom;
+      const lowest = Math.max(bottom - MARGIN, (coveredTop + bottom) / 2);
       const hiddenBy = map.project(position).y - lowest;
       if (hiddenBy > 0) {
         map.panBy([0, hiddenBy]);

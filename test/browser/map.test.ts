@@ -92,7 +92,7 @@ test('offline, clusters and the sheet come from the saved phone book', async () 
   await expect(phone.text('晴禾小兒科診所')).toBeShown();
   await phone.set({offline: true});
   await phone.role('tab', 'Map').click();
-  await expect(phone.text('Showing your Tainan phone book')).toBeShown();
+  await expect(phone.text('Offline: showing Tainan only')).toBeShown();
 
   for (let step = 0; step < 3; step++) {
     await phone.button('Zoom out').click();

@@ -5,9 +5,10 @@ import {startTestServer} from '../support/server';
 const TAIWAN = {west: 118, south: 21, east: 123, north: 27, zoom: 6};
 
 let server;
+let now = new Date('2027-01-07T11:59:59+08:00');
 beforeAll(async () => {
   server = await startTestServer({
-    now: () => new Date('2027-01-07T09:41:00+08:00'),
+    now: () => now,
     live: ['TNN'],
     facilities: [
       {listed: true, bookingEnabled: true, hours: daily('08:00', '12:00')},
@@ -84,4 +85,17 @@ test.each([
   expect(await call(server, `GET /markers?${query}`)).toMatchObject(
     refusal(400, 'invalid_request', cause),
   );
+});
+
+test('markers follow the clock, and what staff write', async () => {
+  const openNow = {...TAIWAN, openNow: true};
+  expect(await countOf(openNow)).toBe(1);
+  now = new Date('2027-01-07T12:00:00+08:00');
+  expect(await countOf(openNow)).toBe(0);
+
+  await server.db.query('UPDATE facilities SET hours = $1 WHERE listed', [
+    JSON.stringify(daily('08:00', '18:00')),
+  ]);
+  await server.refresh();
+  expect(await countOf(openNow)).toBe(2);
 });

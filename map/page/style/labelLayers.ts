@@ -21,6 +21,10 @@ export const DEVICE_FONTS = [
 // MapLibre takes the weight from the first name.
 const BOLD_FONTS = ['Semibold', ...DEVICE_FONTS];
 
+// The tools that cut this schema differ in which of its name fields they fill.
+const CHINESE_NAMES = ['name', 'name:latin'];
+const ENGLISH_NAMES = ['name:en', 'name_en', 'name:latin', 'name'];
+
 /** Any larger, and labels would no longer fit along their streets. */
 const MAX_FONT_SCALE = 1.5;
 
@@ -129,7 +133,7 @@ const labels = (palette: Palette, {typeColours}: Look): Label[] => [
     id: 'marker-names',
     source: MARKER_SOURCE,
     filter: ['has', 'name'],
-    minzoom: 13,
+    minzoom: 9,
     layout: {
       'text-font': BOLD_FONTS,
       'text-variable-anchor': ['left', 'right', 'top', 'bottom'],
@@ -157,9 +161,12 @@ export function labelLayers(
   palette: Palette,
   look: Look,
 ): SymbolLayerSpecification[] {
-  const name: ExpressionSpecification = look.english
-    ? ['coalesce', ['get', 'name:en'], ['get', 'name_en'], ['get', 'name']]
-    : ['get', 'name'];
+  const name: ExpressionSpecification = [
+    'coalesce',
+    ...(look.english ? ENGLISH_NAMES : CHINESE_NAMES).map(
+      (field): ExpressionSpecification => ['get', field],
+    ),
+  ];
   const layerOf = ({
     size,
     colour,

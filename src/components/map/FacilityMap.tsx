@@ -9,7 +9,7 @@ import type {Position} from '../../../domain/distance';
 import {useMarkers} from '../../network/map/useMarkers';
 import {useWhereabouts} from '../../shared/hooks/useWhereabouts';
 import {useServices} from '../../shared/services';
-import {GUTTER, themedStyles} from '../../styles/theme';
+import {GUTTER, themedStyles, useTheme} from '../../styles/theme';
 import {Spinner} from '../states/Loading';
 import {RecentreButton, ZoomButtons} from './MapControls';
 import {MapNotice} from './MapNotice';
@@ -33,6 +33,7 @@ interface Props {
 export function FacilityMap({filters, focus, onUnavailable, children}: Props) {
   const {t} = useTranslation();
   const {MapFrame} = useServices();
+  const {largeType} = useTheme();
   const styles = useStyles();
   const [top, setTop] = useState(0);
   const [sheetHeight, setSheetHeight] = useState(0);
@@ -91,7 +92,9 @@ export function FacilityMap({filters, focus, onUnavailable, children}: Props) {
       </View>
       <View style={[styles.controls, {bottom: coveredBottom + GUTTER}]}>
         {!selectedId && <ZoomButtons onZoom={camera.zoomBy} />}
-        <RecentreButton busy={camera.isLocating} onPress={camera.recentre} />
+        {!(selectedId && largeType) && (
+          <RecentreButton busy={camera.isLocating} onPress={camera.recentre} />
+        )}
       </View>
       <PlaceSheet
         places={places}

@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useEffectEvent, useRef, useState} from 'react';
 import {readToApp, type ToPage} from '../../../domain/map/bridge';
 import {areaAround, type Viewport} from '../../../domain/map/viewport';
@@ -20,13 +21,15 @@ export function useMapPage({
   const [ready, setReady] = useState(false);
   const [area, setArea] = useState<Viewport | null>(null);
 
+  // A web view that is out of sight does not draw.
+  const awaited = useIsFocused() && !ready;
   const giveUp = useEffectEvent(onUnavailable);
   useEffect(() => {
-    if (!ready) {
+    if (awaited) {
       const timer = setTimeout(() => giveUp(), READY_WITHIN_MS);
       return () => clearTimeout(timer);
     }
-  }, [ready]);
+  }, [awaited]);
 
   const post = (message: ToPage) =>
     frame.current?.post(JSON.stringify(message));

@@ -1,5 +1,7 @@
 export const map = {
   title: ['院所地圖', 'Map of clinics, pharmacies and hospitals'],
+  search: ['搜尋', 'Search'],
+  searchPrompt: ['搜尋診所、藥局、醫院', 'Clinic, pharmacy, hospital'],
   showList: ['改用列表顯示', 'Show as a list'],
   showMap: ['改用地圖顯示', 'Show on the map'],
   zoomIn: ['放大', 'Zoom in'],
@@ -22,10 +24,7 @@ export const map = {
     '離{{region}}中心最近的排在前面',
     'Nearest first, from the centre of {{region}}',
   ],
-  saved: [
-    '目前離線，顯示{{region}}電話簿中的院所',
-    'You are offline. Showing your {{region}} phone book.',
-  ],
+  saved: ['目前離線，只顯示{{region}}', 'Offline: showing {{region}} only'],
   unavailable: [
     '地圖無法顯示，改用列表',
     'The map could not be shown, so here is the list.',

@@ -34,13 +34,13 @@ export function useMarkers(filters: SearchFilters, area: Viewport | null) {
         markers: await backend.markers(request, signal),
         fromPhoneBook: false,
       };
-    } catch (error) {
+    } catch (failure) {
       const copy =
-        error instanceof NoReplyError &&
+        failure instanceof NoReplyError &&
         (await client.query(heldPhoneBookQuery(storage, region)));
       const markers = copy && savedMarkers(copy.book, request, new Date());
       if (!markers) {
-        throw error;
+        throw failure;
       }
       return {markers, fromPhoneBook: true};
     }

@@ -1,17 +1,20 @@
 import {useNavigation} from '@react-navigation/native';
 import List from 'lucide-react-native/icons/list';
 import MapIcon from 'lucide-react-native/icons/map';
+import Search from 'lucide-react-native/icons/search';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {FACILITY_TYPES} from '../../../domain/contract/facility';
 import type {SearchFilters} from '../../../domain/contract/search';
+import {AppText} from '../../components/AppText';
 import {Chip, ChipStrip} from '../../components/Chip';
+import {Icon} from '../../components/Icon';
 import {IconButton} from '../../components/IconButton';
 import {floatingShadow} from '../../components/map/floatingShadow';
-import {SearchButton} from '../../components/SearchField';
+import {Touchable} from '../../components/Touchable';
 import {ROUTES} from '../../routes/names';
-import {GUTTER, RADIUS, themedStyles} from '../../styles/theme';
+import {GUTTER, RADIUS, themedStyles, useTheme} from '../../styles/theme';
 
 interface Props {
   filters: SearchFilters;
@@ -24,21 +27,26 @@ export function MapHeader({filters, onFilters, showsMap, onToggle}: Props) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
+  const {fontScale} = useTheme();
   const styles = useStyles();
   const {type, openNow} = filters;
 
   return (
     <>
       <View style={[styles.bar, {marginTop: insets.top + 8}]}>
-        <SearchButton
+        <Touchable
           style={styles.search}
           onPress={() =>
             navigation.navigate(ROUTES.Search, {
               type,
               openNow: openNow ? 'true' : undefined,
             })
-          }
-        />
+          }>
+          <Icon icon={Search} size={20} color="quiet" />
+          <AppText color="quiet" maxScale={1.5}>
+            {t(fontScale > 1 ? 'map.search' : 'map.searchPrompt')}
+          </AppText>
+        </Touchable>
         <IconButton
           icon={showsMap ? List : MapIcon}
           color="quiet"
@@ -77,5 +85,12 @@ const useStyles = themedStyles(({colors}) => ({
     backgroundColor: colors.card,
     boxShadow: floatingShadow(colors),
   },
-  search: {flex: 1, gap: 7, paddingLeft: 11, paddingRight: 0},
+  search: {
+    flex: 1,
+    minHeight: 46,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingLeft: 14,
+  },
 }));
