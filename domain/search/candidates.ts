@@ -1,6 +1,6 @@
 import type {Catalogue} from './catalogue';
 import type {Step} from './query';
-import {addCommonRows, allRows, noRows, type RowSet} from './rowSet';
+import {addCommonRows, allRows, isEmpty, noRows, type RowSet} from './rowSet';
 import type {Term} from './term';
 
 /** The rows that hold something for every part of the query, in any order. No other row can match. */
@@ -12,7 +12,10 @@ export function candidatesOf(
   const reaching = [allRows(size)];
   const holding = noRows(size);
   steps.forEach((options, from) => {
-    const rows = reaching[from]!;
+    const rows = reaching[from];
+    if (!rows || isEmpty(rows)) {
+      return;
+    }
     for (const {characters, sounds, to} of options) {
       by.character().rowsOf(characters, holding.fill(0));
       if (sounds) {
@@ -24,5 +27,5 @@ export function candidatesOf(
       addCommonRows((reaching[term.to] ??= noRows(size)), rows, term.rows);
     }
   });
-  return steps.length > 0 ? reaching[steps.length]! : noRows(size);
+  return (steps.length > 0 && reaching[steps.length]) || noRows(size);
 }

@@ -21,19 +21,15 @@ export interface Word extends Spelling {
   meaning: Meaning;
 }
 
-export const ENGLISH_KEY_LENGTH = 2;
-
-/** Gives the Chinese words with a first character or sound, or the English ones with two first letters. */
+/** Gives the words with a first character or sound. */
 export type Dictionary = (start: string) => Word[];
 
 export function createDictionary(words: Word[]): Dictionary {
   const byStart = new Map<string, Word[]>();
   for (const word of words) {
+    append(byStart, word.text.charAt(0), word);
     if (word.sounds) {
-      append(byStart, word.text[0]!, word);
-      append(byStart, word.sounds[0]!, word);
-    } else if (word.text.length >= ENGLISH_KEY_LENGTH) {
-      append(byStart, word.text.slice(0, ENGLISH_KEY_LENGTH), word);
+      append(byStart, word.sounds.charAt(0), word);
     }
   }
   return start => byStart.get(start) ?? [];

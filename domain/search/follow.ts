@@ -29,10 +29,16 @@ export function follower(steps: Step[][], onRun: OnRun) {
       return;
     }
     const end = start + 1;
+    // Steps come cheapest first, so only the first to each position is followed.
+    let reached = from;
     // Indexed, as this is the hottest loop and iterators are slow without a JIT.
     for (let option = 0; option < options.length; option++) {
       const step = options[option]!;
-      if (step.codes.has(character) || step.codes.has(sound)) {
+      if (
+        step.to > reached &&
+        (step.codes.has(character) || step.codes.has(sound))
+      ) {
+        reached = step.to;
         const dearest = step.cost > cost ? step.cost : cost;
         onRun(step.to, end, dearest);
         if (step.to < steps.length && end < text.length) {

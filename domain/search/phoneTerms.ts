@@ -39,8 +39,9 @@ export function phoneTerms({text}: Query, catalogue: Catalogue): Term[] {
   const digits = typed.replace(DIALLED_FROM_ABROAD, '0');
   const phones = catalogue.phones();
   const likely = allRows(catalogue.size);
+  const holding = noRows(catalogue.size);
   for (const pair of digitPairs(digits)) {
-    keepRows(likely, catalogue.by.digitPair().rowsOf([pair]));
+    keepRows(likely, catalogue.by.digitPair().rowsOf([pair], holding.fill(0)));
   }
   forEachRow(likely, row => {
     const at = phones[row]!.indexOf(digits);

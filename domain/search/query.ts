@@ -63,6 +63,7 @@ export function foldKeepingGaps(typed: string): Pick<Query, 'text' | 'gaps'> {
     }
     text += folded;
   }
+  gaps.delete(0);
   gaps.delete(text.length);
   return {text, gaps};
 }

@@ -22,6 +22,14 @@ export function addRow(rows: RowSet, row: number) {
 export const hasRow = (rows: RowSet, row: number) =>
   (rows[row >> 5]! & (1 << (row & 31))) !== 0;
 
+export function isEmpty(rows: RowSet) {
+  let block = 0;
+  while (block < rows.length && rows[block] === 0) {
+    block++;
+  }
+  return block === rows.length;
+}
+
 export function addRows(rows: RowSet, more: RowSet) {
   for (let block = 0; block < rows.length; block++) {
     rows[block]! |= more[block]!;

@@ -18,13 +18,18 @@ import {englishKey} from './tidy';
 
 const SPECIALTY_LIST = Object.entries(SPECIALTIES);
 
+const specialtyByWord = once(
+  () =>
+    new Map(
+      SPECIALTY_LIST.flatMap(([name, {label = name, nameEn}]) =>
+        [name, label, nameEn].map(word => [fold(word), name] as const),
+      ),
+    ),
+);
+
 /** A specialty, given by its name, label or English name, with those that are part of it. */
 export function specialtiesUnder(given: string): string[] {
-  const isGiven = (word?: string) => word && fold(word) === fold(given);
-  const [specialty] = (!SPECIALTIES[given] &&
-    SPECIALTY_LIST.find(([name, {label, nameEn}]) =>
-      [name, label, nameEn].some(isGiven),
-    )) || [given];
+  const specialty = specialtyByWord().get(fold(given)) ?? given;
   const parts = SPECIALTY_LIST.filter(([, {partOf}]) => partOf === specialty);
   return [specialty, ...parts.map(([name]) => name)];
 }
@@ -103,6 +108,10 @@ const placeWords = (): Word[] =>
   ]);
 
 /** The words for types, specialties and places. */
-export const vocabulary = once(() =>
-  createDictionary([...kindWords(), ...placeWords()]),
-);
+export const vocabulary = once(() => {
+  const words = [...kindWords(), ...placeWords()];
+  return {
+    chinese: createDictionary(words.filter(word => word.sounds)),
+    english: createDictionary(words.filter(word => !word.sounds)),
+  };
+});

@@ -1,8 +1,8 @@
 import type {Catalogue} from './catalogue';
 import {COST} from './costs';
-import {ENGLISH_KEY_LENGTH, type Meaning, type Word} from './dictionary';
+import type {Meaning, Word} from './dictionary';
 import {follower} from './follow';
-import {isLetter, isWordEdge, type Query} from './query';
+import {isLetter, isWordEdge, type Query, type Step} from './query';
 import {noRows} from './rowSet';
 import {isKind, isPlace, type Term} from './term';
 import {vocabulary} from './vocabulary';
@@ -14,7 +14,8 @@ type OnWord = (
   cost: number,
 ) => void;
 
-const SHORTEST_UNFINISHED = {chinese: 2, english: 3};
+/** Fewer letters than this are more likely pinyin than the start of an English word. */
+const LIKELY_ENGLISH = 3;
 
 /** In characters, pinyin or Zhuyin. Initials alone would spell too many words by chance. */
 function findChineseWords(query: Query, catalogue: Catalogue, onWord: OnWord) {
@@ -22,51 +23,56 @@ function findChineseWords(query: Query, catalogue: Catalogue, onWord: OnWord) {
   const steps = query.steps.map(options =>
     options.filter(step => step.cost <= COST.syllable || step.to === length),
   );
-  steps.forEach((options, from) => {
-    let word: Word;
-    const follow = follower(steps, (to, end, cost) => {
-      if (end === word.text.length) {
-        const isGuess = cost === COST.unfinishedSyllable;
-        onWord(
-          word.meaning,
-          from,
-          to,
-          isGuess ? COST.nearlyFinishedWord : cost,
-        );
-      } else if (to === length && end >= SHORTEST_UNFINISHED.chinese) {
-        onWord(word.meaning, from, to, cost + COST.unfinishedWord);
-      }
-    });
-    const starts = options
-      .filter(step => step.to < length)
-      .map(step => step.characters + step.sounds);
+  let word: Word;
+  let from: number;
+  const follow = follower(steps, (to, end, cost) => {
+    if (end === word.text.length) {
+      const isGuess = cost === COST.unfinishedSyllable;
+      onWord(word.meaning, from, to, isGuess ? COST.nearlyFinishedWord : cost);
+    } else if (to === length) {
+      onWord(word.meaning, from, to, cost + COST.unfinishedWord);
+    }
+  });
+  // One character is taken for the start of a word only after a space.
+  const canStartWord = ({to, cost}: Step) =>
+    to < length || (cost === COST.plain && query.gaps.has(from));
+
+  for (from = 0; from < length; from++) {
+    const starts = steps[from]!.filter(canStartWord).map(
+      step => step.characters + step.sounds,
+    );
     for (const start of starts.join('')) {
-      for (word of vocabulary()(start).concat(catalogue.streets()(start))) {
+      for (word of vocabulary()
+        .chinese(start)
+        .concat(catalogue.streets()(start))) {
         follow(word.text, word.sounds, from, 0);
       }
     }
-  });
+  }
 }
 
 function findEnglishWords(query: Query, catalogue: Catalogue, onWord: OnWord) {
-  const {text} = query;
-  for (let from = 0; from + ENGLISH_KEY_LENGTH <= text.length; from++) {
-    if (!isLetter(text[from]) || !isWordEdge(query, from)) {
+  const {text, gaps} = query;
+  for (let from = 0; from < text.length; from++) {
+    const start = text[from]!;
+    const rest = text.slice(from);
+    const isOneLetter = rest.length === 1;
+    if (
+      !isLetter(start) ||
+      !(isOneLetter ? gaps.has(from) : isWordEdge(query, from))
+    ) {
       continue;
     }
-    const rest = text.slice(from);
-    const start = rest.slice(0, ENGLISH_KEY_LENGTH);
-    for (const word of vocabulary()(start).concat(
-      catalogue.englishNames()(start),
-    )) {
+    const ofNames = isOneLetter ? [] : catalogue.englishNames()(start);
+    for (const word of vocabulary().english(start).concat(ofNames)) {
       const to = from + word.text.length;
       if (rest.startsWith(word.text) && isWordEdge(query, to)) {
         onWord(word.meaning, from, to, COST.plain);
       } else if (word.text.startsWith(rest)) {
-        const isLikely = rest.length >= SHORTEST_UNFINISHED.english;
-        const cost = isLikely
-          ? COST.unfinishedEnglishWord
-          : COST.unfinishedWord;
+        const cost =
+          rest.length < LIKELY_ENGLISH
+            ? COST.unfinishedWord
+            : COST.unfinishedEnglishWord;
         onWord(word.meaning, from, text.length, cost);
       }
     }

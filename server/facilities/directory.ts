@@ -1,9 +1,6 @@
 import type {Logger} from 'pino';
-import {
-  facilitySummary,
-  type Facility,
-  type FacilitySummary,
-} from '../../domain/contract/facility';
+import type {Facility, FacilitySummary} from '../../domain/contract/facility';
+import {SUMMARY_FIELDS} from '../../domain/phoneBook/format';
 import {
   createSearchIndex,
   type SearchIndex,
@@ -24,8 +21,6 @@ export interface Directory extends Pick<SearchIndex, 'search' | 'matching'> {
   refresh(): Promise<void>;
   close(): Promise<void>;
 }
-
-const SUMMARY_FIELDS = facilitySummary.keyof().options;
 
 const summarise = (facility: Facility) =>
   Object.fromEntries(

@@ -3,8 +3,9 @@ import {slotRange} from '../../domain/contract/appointment';
 import {ApiError} from '../../domain/contract/errors';
 import type {FacilityDetails} from '../../domain/contract/facility';
 import {parseRequest} from '../../domain/contract/parseRequest';
-import {searchRequest, type SearchPage} from '../../domain/contract/search';
+import {searchRequest} from '../../domain/contract/search';
 import type {ServerContext} from '../context';
+import {encodePage} from './encodePage';
 import {loadNews} from './news';
 import {loadQueues} from './queues';
 import {loadSlots} from './slots';
@@ -27,15 +28,14 @@ export function facilityRoutes({db, directory, now}: ServerContext): Router {
       db,
       hits.filter(hit => hit.facility.listed).map(hit => hit.facility.id),
     );
-    response.json({
-      items: hits.map(({facility, distanceKm}) => ({
-        ...facility,
-        distanceKm,
-        queue: queues.get(facility.id) ?? null,
-      })),
-      page: search.page ?? 1,
-      hasMore,
-    } satisfies SearchPage);
+    const items = hits.map(({facility, distanceKm}) => ({
+      facility,
+      distanceKm,
+      queue: queues.get(facility.id) ?? null,
+    }));
+    response
+      .type('json')
+      .send(encodePage(items, {page: search.page ?? 1, hasMore}));
   });
 
   router.get('/facilities/:id', async (request, response) => {
