@@ -16,7 +16,7 @@ const HERMES_FOLDERS: Partial<Record<NodeJS.Platform, string>> = {
 const HERMESC = `node_modules/hermes-compiler/hermesc/${HERMES_FOLDERS[process.platform]}/hermesc`;
 
 const run = (program: string, args: string[]) =>
-  execFileSync(program, args, {encoding: 'utf8'});
+  execFileSync(program, args, {stdio: 'inherit'});
 
 function checkPhoneBundle(platform: string) {
   const bundle = path.join(output, `${platform}.jsbundle`);
