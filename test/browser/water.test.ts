@@ -16,7 +16,7 @@ test('acceptance 2: +250 twice is 500 ml and 25%, and undo gives 250 ml', async 
 
   await phone.button('Water today').click();
   await phone.button('Undo last').click();
-  await expect(phone.button('250 of 2000 ml today')).toBeShown();
+  await expect(phone.button('250 / 2000 ml today')).toBeShown();
   await expect(amountsOf(account)).toBecome([250]);
 });
 
@@ -32,9 +32,9 @@ test('acceptance 3: Mum at 58 kg has a goal of 1750 ml and a log of her own', as
 
   await phone.role('radio', 'Mum').click();
   await phone.button('Add 500 ml').click();
-  await expect(phone.button('500 of 1750 ml today')).toBeShown();
+  await expect(phone.button('500 / 1750 ml today')).toBeShown();
   await phone.role('radio', 'Me').click();
-  await expect(phone.button(/^0 of 2000 ml today/)).toBeShown();
+  await expect(phone.button(/^0 \/ 2000 ml today/)).toBeShown();
 
   // Her doctor limits her to 1,000 ml: going over is stated, not cheered.
   await phone.role('radio', 'Mum').click();
@@ -65,10 +65,10 @@ test('acceptance 12: water logged offline shows at once, outlives a restart and 
   await phone.button('Add 150 ml').click();
   await phone.button('Add 500 ml').click();
   await phone.button('Undo last').click();
-  await expect(phone.button('150 of 2000 ml today')).toBeShown();
+  await expect(phone.button('150 / 2000 ml today')).toBeShown();
 
   await phone.page.reload();
-  await expect(phone.button('150 of 2000 ml today')).toBeShown();
+  await expect(phone.button('150 / 2000 ml today')).toBeShown();
   await expect(phone.text('Not synced yet')).toBeShown();
   expect(await amountsOf(account)()).toEqual([]);
 

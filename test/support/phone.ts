@@ -85,6 +85,22 @@ export async function openPhone(
     /** A button in a stand-in for one of the system's own prompts. */
     answer: name =>
       page.locator('dialog').getByRole('button', {name, exact: true}).click(),
+    /** Goes to an address without restarting the app, and waits for the screen to change. */
+    async follow(address) {
+      if (page.url() === new URL(address, baseURL).href) {
+        return;
+      }
+      const before = await page.evaluate(to => {
+        const text = document.body.innerText;
+        history.pushState(null, '', to);
+        window.dispatchEvent(new PopStateEvent('popstate'));
+        return text;
+      }, address);
+      await page.waitForFunction(
+        text => document.body.innerText !== text,
+        before,
+      );
+    },
     /** Changes the dev panel's settings, as if on returning from the system's settings. */
     set: change =>
       page.evaluate(values => {

@@ -53,11 +53,11 @@ export const facility = {
     usuallyOpen: ['{{part}}通常有診', 'Usually open this {{part}}'],
     usuallyOpen_pharmacy: ['{{part}}通常有營業', 'Usually open this {{part}}'],
     usuallyClosed: [
-      '此時通常休診，{{day}}{{part}}有診',
+      '通常{{day}}{{part}}才有診',
       'Usually closed until {{day}} {{part}}',
     ],
     usuallyClosed_pharmacy: [
-      '此時通常休息，{{day}}{{part}}營業',
+      '通常{{day}}{{part}}才營業',
       'Usually closed until {{day}} {{part}}',
     ],
     today: ['今天', 'this'],

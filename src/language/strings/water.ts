@@ -2,7 +2,7 @@
 export const water = {
   title: ['健康日記', 'Health diary'],
   today: ['今日喝水 · {{percent}}%', 'Water today · {{percent}}%'],
-  ofGoal: ['/ {{ml}} ml', '/ {{ml}} ml'],
+  ofGoal: ['/\u00a0{{ml}}\u00a0ml', '/\u00a0{{ml}}\u00a0ml'],
   under: [
     '{{percent}}% · 距離目標 {{ml}} ml',
     '{{percent}}% · {{ml}} ml below the goal',
@@ -37,8 +37,8 @@ export const water = {
   goal: {
     title: ['每日目標', 'Daily goal'],
     edit: [
-      '今天 {{total}} ml，目標 {{goal}} ml，修改目標',
-      '{{total}} of {{goal}} ml today. Edit the goal',
+      '今天 {{total}} / {{goal}} ml，修改目標',
+      '{{total}} / {{goal}} ml today. Edit the goal',
     ],
     label: ['目標水量', 'Goal'],
     doctor: [

@@ -84,12 +84,6 @@ export function BookingForm({
         <RowsCard>
           <FacilityRow facility={facility} detail={facility.address} />
         </RowsCard>
-        <DateStrip days={days} chosen={day.date} onChoose={choosing(setDate)} />
-        <SlotGrid
-          slots={day.slots}
-          chosenId={slotId}
-          onChoose={choosing(setSlotId)}
-        />
         <Section title={t('booking.patient')}>
           <MemberChips
             label={t('booking.patient')}
@@ -98,6 +92,12 @@ export function BookingForm({
             onChoose={choosing(setMemberId)}
           />
         </Section>
+        <DateStrip days={days} chosen={day.date} onChoose={choosing(setDate)} />
+        <SlotGrid
+          slots={day.slots}
+          chosenId={slotId}
+          onChoose={choosing(setSlotId)}
+        />
         {largeType && terms}
       </Body>
       <Footer>

@@ -27,6 +27,7 @@ import {
   NEARBY_COUNT,
   useNearbyClinics,
 } from '../../network/facilities/useNearbyClinics';
+import {useFavourites} from '../../network/favourites/useFavourites';
 import {ROUTES} from '../../routes/names';
 import {useOpenTab} from '../../routes/useOpenTab';
 import {useCall} from '../../shared/hooks/useCall';
@@ -36,7 +37,7 @@ import {useOrigin} from '../../shared/hooks/useWhereabouts';
 import {useRegion} from '../../shared/redux/hooks';
 import {useOnline} from '../../shared/services';
 
-/** Leaves a visit in the next three days on the first screenful. */
+/** Leaves a person's own visits and favourites on the first screenful. */
 const FOLDED_COUNT = 2;
 
 export function NearbySection() {
@@ -48,8 +49,9 @@ export function NearbySection() {
   const region = words.shortRegion(useRegion());
   const {data, error, refetch} = useNearbyClinics();
   const hasVisit = useVisitsForHome().visits.length > 0;
+  const hasPin = useFavourites().data?.some(({pinned}) => pinned);
   const [unfolded, setUnfolded] = useState(false);
-  const folded = hasVisit && !unfolded;
+  const folded = (hasVisit || hasPin) && !unfolded;
 
   return (
     <Section
