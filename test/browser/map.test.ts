@@ -59,7 +59,7 @@ test('acceptance 10: with location denied, the map centres on the region and mar
   await markerOf(phone, '2 places here').click();
   await expect(phone.button(/^一樓診所/)).toBeShown();
   await expect(phone.button(/^二樓診所/)).toBeShown();
-  await phone.button('Close').click();
+  await phone.button('Close', {exact: true}).click();
 
   await phone.role('checkbox', 'Open now').click();
   await expect(markerOf(phone, '2 places here')).toBeGone();
@@ -104,7 +104,7 @@ test('offline, clusters and the sheet come from the saved phone book', async () 
 });
 
 test('a page that fails, or never reports ready, gives way to the list', async () => {
-  const phone = await world.open('/', {location: 'denied'});
+  const phone = await world.open('/me', {location: 'denied'});
   const notice = phone.text('The map could not be shown');
   await phone.page.route('**/tiles/index.js', route => route.abort());
   await phone.role('tab', 'Map').click();
