@@ -124,6 +124,7 @@ const labels = (palette: Palette, {typeColours}: Look): Label[] => [
     id: 'county-names',
     ...fromLayer('place'),
     filter: classIs('city'),
+    minzoom: 6,
     maxzoom: 10,
     layout: {...AREA_NAME, 'symbol-sort-key': ['get', 'rank']},
     size: 13,

@@ -27,18 +27,18 @@ const LIGHT = {
 export type Palette = typeof LIGHT;
 
 const DARK: Palette = {
-  land: '#182326',
-  water: '#0C3040',
+  land: '#111A1C',
+  water: '#10394B',
   park: '#1A352B',
-  campus: '#232B29',
+  campus: '#1C2422',
   hospitalGrounds: '#212A3C',
   districtTints: ['#192824', '#242822', '#17282B', '#262529', '#1B2430'],
   villageShade: '#8FB8AE',
   villageBorder: '#324347',
   border: '#566A6F',
-  road: '#2A383C',
+  road: '#253337',
   mainRoad: '#394A4F',
-  roadEdge: '#141D20',
+  roadEdge: '#0D1416',
   highway: '#5C5840',
   rail: '#5D7076',
   station: '#9DBBD6',
