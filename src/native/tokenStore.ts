@@ -1,4 +1,3 @@
-import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import {
   ACCESSIBLE,
   getGenericPassword,
@@ -10,17 +9,8 @@ import type {TokenStore} from '../shared/services/storage';
 
 const service = 'tw.zhenhao.app.session';
 
-// iOS keeps the keychain when the app is deleted, but not this mark, so a
-// reinstall never opens on the account of whoever had the app before.
-const installation = createAsyncStorage('installation');
-const MARK = 'wroteToken';
-
 export const tokenStore: TokenStore = {
   async read() {
-    if (!(await installation.getItem(MARK))) {
-      await resetGenericPassword({service});
-      return null;
-    }
     const entry = await getGenericPassword({service});
     return entry ? entry.password : null;
   },
@@ -33,10 +23,8 @@ export const tokenStore: TokenStore = {
     if (!stored) {
       throw new Error('The keychain did not store the session');
     }
-    await installation.setItem(MARK, 'true');
   },
   async clear() {
-    await installation.removeItem(MARK);
     await resetGenericPassword({service});
   },
 };

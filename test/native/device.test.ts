@@ -2,7 +2,7 @@ import {launch} from './nativeModules';
 
 let native, system, device;
 
-const settle = () => new Promise(setImmediate);
+const settle = () => jest.advanceTimersByTimeAsync(0);
 const announce = state =>
   system.DeviceEventEmitter.emit('netInfo.networkStatusDidChange', state);
 const returnToApp = () =>
@@ -11,6 +11,7 @@ const returnToApp = () =>
   );
 
 beforeEach(() => {
+  jest.useFakeTimers();
   global.fetch = jest.fn(async () => ({status: 204}));
   native = launch();
   system = require('react-native');
