@@ -5,7 +5,6 @@ const untransformedExcept = packages => [
 // These ship only ES modules, which Jest cannot require.
 const NODE_ES_MODULES = [
   'jose',
-  'supercluster',
   'kdbush',
   'geojson-vt',
   'd3-[a-z]+',

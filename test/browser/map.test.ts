@@ -1,5 +1,4 @@
 import {REGIONS} from '../../domain/regions';
-import {prepareMap} from '../../map/build/prepareMap';
 import {setUpWorld} from '../support/browser';
 import {daily} from '../support/fixtures';
 
@@ -16,11 +15,6 @@ const world = setUpWorld({
     {name: '二樓診所', lat, lng: lng - 0.002},
     {name: '青田醫院', type: 'hospital', regionCode: 'TPE', ...IN_TAIPEI},
   ],
-});
-
-beforeAll(async () => {
-  const {stop} = await prepareMap({dataFolder: null, log() {}});
-  await stop();
 });
 
 const markerOf = ({page}, name) =>

@@ -3,12 +3,13 @@ import {mkdtemp, rm} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
 import {promisify} from 'node:util';
+import {prepareMap} from '../../map/build/prepareMap';
 import setUpDatabase from './setUpDatabase';
 import {afterRun} from './tearDown';
 
 const run = promisify(execFile);
 
-/** Builds the dev page once for the run, with React's warnings left in. */
+/** Builds the dev page once for the run, with React's warnings left in, and the map if there is none. */
 export default async function setUpBrowser() {
   await setUpDatabase();
   const folder = await mkdtemp(path.join(tmpdir(), 'zhenhao-page-'));
@@ -19,4 +20,6 @@ export default async function setUpBrowser() {
     {env: {...process.env, NODE_ENV: 'development'}},
   );
   process.env.TEST_PAGE = folder;
+  const map = await prepareMap({dataFolder: null, log() {}});
+  await map.stop();
 }
