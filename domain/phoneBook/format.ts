@@ -16,12 +16,7 @@ export type PackedRow = Omit<FacilitySummary, 'hours'> &
   Names & {hours: number[]};
 
 export const SUMMARY_FIELDS = facilitySummary.keyof().options;
-export const PACKED_FIELDS: (keyof PackedRow)[] = [
-  ...SUMMARY_FIELDS,
-  'names',
-  'sounds',
-  'aliasesEn',
-];
+export const NAME_FIELDS = ['names', 'sounds', 'aliasesEn'] as const;
 
 /** One field of every row: its `values` in turn or, where they repeat, the one `at` each row. */
 export interface Column<Value> {

@@ -7,7 +7,7 @@ import {readQuery} from '../search/query';
 import {forEachRow, hasRow} from '../search/rowSet';
 import {
   FORMAT_VERSION,
-  PACKED_FIELDS,
+  NAME_FIELDS,
   SUMMARY_FIELDS,
   type Order,
   type PackedPhoneBook,
@@ -48,7 +48,7 @@ function parse(json: string): PackedPhoneBook {
     throw new Error('This is not a phone book in a format that this app reads');
   }
   const lengths = [
-    ...PACKED_FIELDS.map(
+    ...[...SUMMARY_FIELDS, ...NAME_FIELDS].map(
       field => (book.columns[field].at ?? book.columns[field].values).length,
     ),
     countRows(book.orders.zhuyin),

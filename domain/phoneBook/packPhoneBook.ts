@@ -4,10 +4,10 @@ import {namesOf} from '../search/names';
 import {DISTRICTS} from '../vocabulary/districts';
 import {
   FORMAT_VERSION,
-  PACKED_FIELDS,
+  NAME_FIELDS,
+  SUMMARY_FIELDS,
   type Column,
   type PackedPhoneBook,
-  type PackedRow,
 } from './format';
 import {sectionsOf} from './sections';
 
@@ -32,6 +32,11 @@ function packColumn<Value>(all: Value[]): Column<Value> {
   return values.length < all.length / 2 ? {values, at} : {values: all};
 }
 
+const packColumns = <Row>(rows: Row[], fields: readonly (keyof Row)[]) =>
+  Object.fromEntries(
+    fields.map(field => [field, packColumn(rows.map(row => row[field]))]),
+  );
+
 /** A region's open places as the JSON that a device keeps. The same places always give the same text. */
 export function packPhoneBook(
   region: RegionCode,
@@ -45,17 +50,14 @@ export function packPhoneBook(
     rows.map(row => open[row]!),
   );
   const periods = createNumbering<OpeningPeriod>();
-  const rows: PackedRow[] = places.map(place => ({
-    ...place,
-    ...namesOf(place),
-    hours: place.hours.map(periods.numberOf),
-  }));
-  const columns = Object.fromEntries(
-    PACKED_FIELDS.map(field => [
-      field,
-      packColumn(rows.map(row => row[field])),
-    ]),
-  );
+  const columns = {
+    ...packColumns(
+      places,
+      SUMMARY_FIELDS.filter(field => field !== 'hours'),
+    ),
+    ...packColumns(places.map(namesOf), NAME_FIELDS),
+    hours: packColumn(places.map(({hours}) => hours.map(periods.numberOf))),
+  };
   const inUse = new Set(places.flatMap(place => place.district ?? []));
   const official = Object.keys(DISTRICTS[region]).filter(name =>
     inUse.has(name),

@@ -1,5 +1,6 @@
 import type {FacilitySummary} from '../contract/facility';
 import {fold, foldCharacter, isIdeograph} from '../readings/fold';
+import {oncePer} from '../readings/once';
 import {readingOf} from '../readings/readingOf';
 import {syllables} from '../readings/sounds';
 import {append} from '../search/postings';
@@ -21,8 +22,8 @@ const latinKey = ({nameEn}: FacilitySummary) =>
   nameEn.split(' ').map(fold).join(' ').trim().toUpperCase();
 
 const ORDERS = {
-  zhuyin: {keyOf: zhuyinKey, letter: /^[ㄅ-ㄩ]/},
-  latin: {keyOf: latinKey, letter: /^[A-Z]/},
+  zhuyin: {keyOf: oncePer(zhuyinKey), letter: /^[ㄅ-ㄩ]/},
+  latin: {keyOf: oncePer(latinKey), letter: /^[A-Z]/},
 };
 
 /** The rows under their first letter, with # last. */
@@ -33,8 +34,8 @@ export function sectionsOf(
   const {keyOf, letter} = ORDERS[order];
   const rowsByTitle = new Map<string, number[]>();
   facilities
-    .map((facility, row) => ({row, key: `${keyOf(facility)}\n${facility.id}`}))
-    .sort((a, b) => (a.key < b.key ? -1 : 1))
+    .map((facility, row) => ({row, key: keyOf(facility), id: facility.id}))
+    .sort((a, b) => ((a.key === b.key ? a.id < b.id : a.key < b.key) ? -1 : 1))
     .forEach(({row, key}) =>
       append(rowsByTitle, letter.exec(key)?.[0] ?? OTHERS, row),
     );

@@ -1,11 +1,12 @@
 import type {SearchFilters} from '../contract/search';
+import {GENERAL_PRACTICE} from '../vocabulary/searchWords';
 import {addressTerms} from './addressTerms';
 import {candidatesOf} from './candidates';
 import type {Catalogue} from './catalogue';
 import {COST} from './costs';
 import {phoneTerms} from './phoneTerms';
 import {readQuery, stepsWithTypos} from './query';
-import {allRows, keepRows, noRows, type RowSet} from './rowSet';
+import {allRows, hasRow, keepRows, noRows, type RowSet} from './rowSet';
 import {createScorer, type Scorer} from './scorer';
 import {isKind} from './term';
 import {specialtiesUnder} from './vocabulary';
@@ -51,6 +52,23 @@ function matchText(catalogue: Catalogue, typed: string): Match {
   };
 }
 
+function withSpecialty(found: Match, {by}: Catalogue, given: string): Match {
+  const specialties = specialtiesUnder(given);
+  const specialists = by.specialty().rowsOf(specialties);
+  const standIns = GENERAL_PRACTICE.standsInFor.includes(specialties[0]!)
+    ? [GENERAL_PRACTICE.specialty]
+    : [];
+  keepRows(
+    found.candidates,
+    by.specialty().rowsOf([...specialties, ...standIns]),
+  );
+  return {
+    ...found,
+    costOf: row =>
+      found.costOf(row) + (hasRow(specialists, row) ? 0 : COST.generalPractice),
+  };
+}
+
 /** The one matcher behind search, the map and the phone book. */
 export function match(catalogue: Catalogue, criteria: Criteria): Match {
   const {by} = catalogue;
@@ -61,14 +79,10 @@ export function match(catalogue: Catalogue, criteria: Criteria): Match {
       keepRows(result.candidates, by[facet]().rowsOf([value]));
     }
   }
-  if (criteria.specialty) {
-    keepRows(
-      result.candidates,
-      by.specialty().rowsOf(specialtiesUnder(criteria.specialty)),
-    );
-  }
   if (criteria.emergency) {
     keepRows(result.candidates, by.service().rowsOf(['emergency']));
   }
-  return result;
+  return criteria.specialty
+    ? withSpecialty(result, catalogue, criteria.specialty)
+    : result;
 }

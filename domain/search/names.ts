@@ -1,4 +1,5 @@
 import type {FacilitySummary} from '../contract/facility';
+import {oncePer} from '../readings/once';
 import {spell} from '../readings/sounds';
 import {HOSPITALS} from '../vocabulary/hospitals';
 import {NAME_BREAK, type Names} from './catalogue';
@@ -6,7 +7,8 @@ import {NAME_BREAK, type Names} from './catalogue';
 const isEnglish = (alias: string) => /^[ -~]+$/.test(alias);
 
 /** Every name that a place goes by, ready for matching. */
-export function namesOf({id, name, displayName}: FacilitySummary): Names {
+export const namesOf = oncePer((place: FacilitySummary): Names => {
+  const {id, name, displayName} = place;
   const aliases = HOSPITALS[id]?.aliases ?? [];
   const shortNames = aliases
     .filter(alias => !isEnglish(alias))
@@ -17,4 +19,4 @@ export function namesOf({id, name, displayName}: FacilitySummary): Names {
     sounds: spellings.map(({sounds}) => sounds).join(NAME_BREAK),
     aliasesEn: aliases.filter(isEnglish).join(','),
   };
-}
+});

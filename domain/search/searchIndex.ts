@@ -30,9 +30,12 @@ export interface SearchIndex {
   replace(facility: Facility): boolean;
 }
 
-const INDEXED_FIELDS = [...CATALOGUED_FIELDS, 'lat', 'lng', 'closed'];
-const indexedPart = (facility: Facility) =>
-  JSON.stringify(facility, INDEXED_FIELDS);
+const INDEXED_FIELDS = [...CATALOGUED_FIELDS, 'lat', 'lng', 'closed'] as const;
+
+const indexAlike = (a: Facility, b: Facility) =>
+  INDEXED_FIELDS.every(
+    field => a[field] === b[field] || `${a[field]}` === `${b[field]}`,
+  );
 
 const positionOf = ({
   lat,
@@ -106,7 +109,7 @@ export function createSearchIndex(facilities: Facility[]): SearchIndex {
       if (row === undefined) {
         return facility.closed;
       }
-      const fits = indexedPart(places[row]!) === indexedPart(facility);
+      const fits = indexAlike(places[row]!, facility);
       if (fits) {
         places[row] = facility;
       }

@@ -1,21 +1,13 @@
 import type {Facility} from '../../domain/contract/facility';
 import type {SearchHit, SearchPage} from '../../domain/contract/search';
+import {oncePer} from '../../domain/readings/once';
 
 type Hit = {facility: Facility} & Omit<SearchHit, keyof Facility>;
 
-// Writing 20 facilities as JSON takes longer than finding them, so each is written once.
-// A changed facility is a new object, which leaves its old entry behind.
-const encoded = new WeakMap<Facility, Buffer>();
-
-/** A facility's JSON after its opening brace. */
-function fieldsOf(facility: Facility): Buffer {
-  let fields = encoded.get(facility);
-  if (!fields) {
-    fields = Buffer.from(JSON.stringify(facility).slice(1));
-    encoded.set(facility, fields);
-  }
-  return fields;
-}
+/** A facility's JSON after its opening brace. Writing 20 anew would take longer than finding them. */
+const fieldsOf = oncePer((facility: Facility) =>
+  Buffer.from(JSON.stringify(facility).slice(1)),
+);
 
 /** The JSON of a SearchPage. */
 export function encodePage(

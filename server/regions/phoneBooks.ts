@@ -6,7 +6,6 @@ import {packPhoneBook} from '../../domain/phoneBook/packPhoneBook';
 import type {RegionCode} from '../../domain/regions';
 
 interface Download {
-  json: string;
   gzipped: Promise<Buffer>;
   etag: string;
 }
@@ -15,7 +14,7 @@ function pack(region: RegionCode, facilities: Facility[]): Download {
   const json = packPhoneBook(region, facilities);
   // From the content, so that every process agrees; weak, as it serves both encodings.
   const etag = `W/"${createHash('sha256').update(json).digest('base64url')}"`;
-  return {json, gzipped: promisify(gzip)(json), etag};
+  return {gzipped: promisify(gzip)(json), etag};
 }
 
 const areSame = (a: Facility[], b: Facility[]) =>

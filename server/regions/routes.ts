@@ -1,3 +1,5 @@
+import {promisify} from 'node:util';
+import {gunzip} from 'node:zlib';
 import {Router} from 'express';
 import {ApiError} from '../../domain/contract/errors';
 import {regionCode} from '../../domain/contract/fields';
@@ -45,7 +47,7 @@ export function regionRoutes({db, directory, now}: ServerContext): Router {
     } else if (request.acceptsEncodings('gzip')) {
       response.set('Content-Encoding', 'gzip').send(await book.gzipped);
     } else {
-      response.send(book.json);
+      response.send(await promisify(gunzip)(await book.gzipped));
     }
   });
 

@@ -5,6 +5,7 @@ import {openPhoneBook} from '../../../domain/phoneBook/openPhoneBook';
 import {packPhoneBook} from '../../../domain/phoneBook/packPhoneBook';
 import {spell} from '../../../domain/readings/sounds';
 import {createSearchIndex} from '../../../domain/search/searchIndex';
+import {nameFacility} from '../../../server/importer/names';
 import {aFacility} from '../../support/fixtures';
 import {anyQuery, PLACES} from './places';
 import {NOW, TOWN} from './town';
@@ -87,6 +88,18 @@ test('English names stand from A to Z, then #', () => {
     'Z Zeng Clinic',
     '# 101 Clinic',
   ]);
+});
+
+test('imported names stand under the letter of their reading in a name', () => {
+  const letters = ['沈', '曾', '長庚', '重慶', '樂'].map(start => {
+    const place = aFacility({name: `${start}診所`});
+    return sectionsOf(
+      [{...place, ...nameFacility(place)}],
+      'latin',
+      'nameEn',
+    )[0][0];
+  });
+  expect(letters).toEqual(['S', 'Z', 'C', 'C', 'L']);
 });
 
 test('it finds what search finds, under any filters', () => {

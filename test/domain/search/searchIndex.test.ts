@@ -70,7 +70,7 @@ test('filters in any mix agree with a plain scan', () => {
     牙科: ['牙科', '齒顎矯正科'],
     齒顎矯正科: ['齒顎矯正科'],
     中醫: ['中醫一般科'],
-    家醫科: ['家醫科'],
+    家醫科: ['家醫科', '不分科'],
     constructor: [],
   };
   const anyFilters = fc.record(

@@ -7,8 +7,10 @@ import {aFacility} from '../../support/fixtures';
 import {HERE, NOW, TOWN} from './town';
 
 const index = createSearchIndex(TOWN);
-const found = q =>
-  index.search({q, ...HERE}, NOW).hits.map(hit => hit.facility.displayName);
+const found = (q, filters) =>
+  index
+    .search({q, ...filters, ...HERE}, NOW)
+    .hits.map(hit => hit.facility.displayName);
 
 const WAYS_TO_ASK = Object.entries({
   臺豐藥局:
@@ -80,6 +82,7 @@ test('a place and a specialty may be a name, unless a space parts them', () => {
 test('general clinics follow family and internal medicine', () => {
   expect(found('家醫科')).toEqual(['晴禾診所', '何診所']);
   expect(found('內科')).toEqual(['何診所']);
+  expect(found('', {specialty: '家醫科'})).toEqual(['晴禾診所', '何診所']);
 });
 
 test.each([
