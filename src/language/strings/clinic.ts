@@ -49,9 +49,9 @@ export const clinic = {
   noFee: ['免掛號費', 'No registration fee'],
   stepFree: ['無障礙通路', 'Step-free access'],
   psychiatricEmergency: ['設有精神科急診', 'Psychiatric emergency room'],
-  website: ['網站：{{host}}', 'Website: {{host}}'],
+  website: ['開啟網站', 'Open the website'],
   cannotOpen: ['無法開啟這個網站', 'The website could not be opened.'],
-  legalName: ['登記名稱：{{name}}', 'Registered as {{name}}'],
+  legalName: ['登記名稱', 'Legal name'],
   specialties: ['診療科別', 'Specialties'],
   source: {
     line: ['資料來源：{{source}}', 'Source: {{source}}'],

@@ -1,5 +1,6 @@
 export const search = {
   prompt: ['名稱、科別、地區或電話', 'Name, specialty, place or number'],
+  shortPrompt: ['名稱或電話', 'Search'],
   filter: {
     openNow: ['現在有開', 'Open now'],
     region: ['縣市', 'Region'],
@@ -51,12 +52,12 @@ export const search = {
   more: ['顯示更多', 'Show more'],
   missing: ['找不到你的診所？', 'Cannot find your clinic?'],
   report: ['回報尚未收錄的院所', 'Report a missing clinic'],
-  noneOpen: ['附近現在沒有符合的院所開著', 'Nothing like this is open nearby'],
+  noneOpen: ['附近符合的院所都沒開', 'None is open nearby'],
   noneOpenHint: [
     '不能等的話，請到急診或撥 119。',
     'If it cannot wait, go to an emergency room or call 119.',
   ],
-  showClosed: ['不限時間', 'Show all'],
+  showClosed: ['顯示全部', 'Show all'],
   fartherAway: ['較遠、現在有開', 'Open farther away'],
   holiday: ['今天是國定假日', 'Today is a public holiday'],
   holidayHint: [

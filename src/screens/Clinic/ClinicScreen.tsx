@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Store from 'lucide-react-native/icons/store';
 import {useTranslation} from 'react-i18next';
@@ -23,7 +24,6 @@ import {QueueCard} from './QueueCard';
 import {SourceNote} from './SourceNote';
 import {SpecialtiesCard} from './SpecialtiesCard';
 import {Ticker} from './Ticker';
-import {useIsVisible} from './useIsVisible';
 
 export function ClinicScreen({navigation, route}: ScreenProps<'Clinic'>) {
   const {t} = useTranslation();
@@ -71,7 +71,7 @@ function Page({facility, error, refetch}: PageProps) {
   const {id, closed, listed, bookingEnabled, news = []} = facility;
   // A phone book's row does not say whether it is listed, but one that takes bookings is.
   const hasQueue = !closed && (listed ?? bookingEnabled);
-  const queue = useQueue(id, useIsVisible() && hasQueue);
+  const queue = useQueue(id, useIsFocused() && hasQueue);
   const refresh = () => Promise.all([refetch(), hasQueue && queue.refetch()]);
   const pinned = news.filter(item => item.pinned);
 

@@ -14,10 +14,12 @@ import {AppText} from '../../components/AppText';
 import {RowsCard} from '../../components/Card';
 import {Icon, type IconShape} from '../../components/Icon';
 import {Touchable, type TouchableProps} from '../../components/Touchable';
-import {usePlaceWords} from '../../language/usePlaceWords';
+import {dotted, usePlaceWords} from '../../language/usePlaceWords';
 import type {KnownFacility} from '../../network/facilities/useFacilityPage';
 import {useFailureToast, useToast} from '../../shared/messages/toasts';
 import {useServices} from '../../shared/services';
+import {useTheme} from '../../styles/theme';
+import {useDistanceWords} from './useDistanceWords';
 
 export function DetailsCard({facility}: {facility: KnownFacility}) {
   const {t} = useTranslation();
@@ -25,6 +27,7 @@ export function DetailsCard({facility}: {facility: KnownFacility}) {
   const toast = useToast();
   const tellFailure = useFailureToast();
   const phone = usePlaceWords().phone(facility);
+  const distance = useDistanceWords(facility);
   const {name, displayName, address, closed} = facility;
   // Of a place that has closed down, only where it stood is still true.
   const {
@@ -36,7 +39,7 @@ export function DetailsCard({facility}: {facility: KnownFacility}) {
 
   const copying = (text: string, label: string) => ({
     icon: Copy,
-    'aria-label': `${text}, ${label}`,
+    label,
     onPress: () =>
       device
         .copy(text)
@@ -48,6 +51,7 @@ export function DetailsCard({facility}: {facility: KnownFacility}) {
       <Detail
         icon={MapPin}
         text={address}
+        note={distance}
         action={copying(address, t('clinic.copyAddress'))}
       />
       {facility.phone !== null && !closed && (
@@ -71,7 +75,7 @@ export function DetailsCard({facility}: {facility: KnownFacility}) {
           action={{
             icon: ExternalLink,
             role: 'link',
-            'aria-label': t('clinic.website', {host}),
+            label: t('clinic.website'),
             onPress: () =>
               device
                 .openLink(website)
@@ -80,7 +84,7 @@ export function DetailsCard({facility}: {facility: KnownFacility}) {
         />
       ) : null}
       {fold(name) !== fold(displayName) && (
-        <Detail icon={Landmark} text={t('clinic.legalName', {name})} />
+        <Detail icon={Landmark} text={name} note={t('clinic.legalName')} />
       )}
     </RowsCard>
   );
@@ -89,22 +93,34 @@ export function DetailsCard({facility}: {facility: KnownFacility}) {
 interface DetailProps {
   icon: IconShape;
   text: string;
-  action?: TouchableProps & {icon: IconShape};
+  note?: string;
+  action?: TouchableProps & {icon: IconShape; label: string};
 }
 
-function Detail({icon, text, action}: DetailProps) {
+function Detail({icon, text, note, action}: DetailProps) {
+  const {largeType} = useTheme();
   const fact = (
     <>
-      <Icon icon={icon} size={20} />
-      <AppText style={styles.text}>{text}</AppText>
+      {!largeType && <Icon icon={icon} size={20} />}
+      <View style={styles.text}>
+        <AppText>{text}</AppText>
+        {note !== undefined && (
+          <AppText variant="note" color="quiet">
+            {note}
+          </AppText>
+        )}
+      </View>
     </>
   );
   if (!action) {
     return <View style={styles.row}>{fact}</View>;
   }
-  const {icon: sign, ...touch} = action;
+  const {icon: sign, label, ...touch} = action;
   return (
-    <Touchable style={styles.row} {...touch}>
+    <Touchable
+      aria-label={dotted(text, note, label)}
+      style={styles.row}
+      {...touch}>
       {fact}
       <Icon icon={sign} size={18} color="quiet" />
     </Touchable>

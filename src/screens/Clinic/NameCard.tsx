@@ -2,7 +2,6 @@ import Phone from 'lucide-react-native/icons/phone';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {FacilitySummary} from '../../../domain/contract/facility';
-import {distanceKm, formatDistance} from '../../../domain/distance';
 import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {TYPE_LOOKS} from '../../components/facility/typeLooks';
@@ -10,30 +9,16 @@ import {VerifiedBadge} from '../../components/facility/VerifiedBadge';
 import {NoticeCard} from '../../components/NoticeCard';
 import {Tag} from '../../components/Tag';
 import {useOpenStatus} from '../../language/useOpenStatus';
-import {dotted, usePlaceWords} from '../../language/usePlaceWords';
+import {usePlaceWords} from '../../language/usePlaceWords';
 import {spokenDigits, useCall} from '../../shared/hooks/useCall';
-import {useOrigin} from '../../shared/hooks/useWhereabouts';
-import {useRegion} from '../../shared/redux/hooks';
-
-function useDistanceWords({lat, lng}: FacilitySummary) {
-  const {t} = useTranslation();
-  const origin = useOrigin();
-  const region = usePlaceWords().shortRegion(useRegion());
-  if (lat === null || lng === null) {
-    return null;
-  }
-  const distance = formatDistance(distanceKm(origin, {lat, lng}));
-  return origin.isPosition
-    ? t('clinic.fromYou', {distance})
-    : t('clinic.fromCentre', {distance, region});
-}
+import {useTheme} from '../../styles/theme';
 
 export function NameCard({facility}: {facility: FacilitySummary}) {
   const {t} = useTranslation();
   const words = usePlaceWords();
+  const {largeType} = useTheme();
   const {callPlace} = useCall();
   const status = useOpenStatus(facility);
-  const distance = useDistanceWords(facility);
   const {icon, tone} = TYPE_LOOKS[facility.type];
   const {closed, phone} = facility;
   const emergency = facility.hasEmergencyRoom && !closed;
@@ -49,7 +34,7 @@ export function NameCard({facility}: {facility: FacilitySummary}) {
         </View>
         {words.english && <AppText centred>{facility.nameEn}</AppText>}
         <AppText variant="note" color="quiet" centred>
-          {dotted(words.kind(facility), distance)}
+          {words.kind(facility)}
         </AppText>
         <View style={styles.status}>
           <AppText variant="label" color={status.color} centred>
@@ -73,7 +58,9 @@ export function NameCard({facility}: {facility: FacilitySummary}) {
         <Button
           kind="tinted"
           icon={Phone}
-          label={words.phone(facility)}
+          label={
+            largeType && phone ? t('facility.call') : words.phone(facility)
+          }
           aria-label={
             phone ? `${t('facility.call')} ${words.phone(facility)}` : undefined
           }

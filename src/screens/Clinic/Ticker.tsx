@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
@@ -9,7 +10,6 @@ import {Icon} from '../../components/Icon';
 import {IconButton} from '../../components/IconButton';
 import {NATIVE_DRIVER} from '../../styles/motion';
 import {GUTTER, themedStyles, TOUCH, useTheme} from '../../styles/theme';
-import {useIsVisible} from './useIsVisible';
 import {useReducedMotion} from './useReducedMotion';
 
 /** About three characters a second. */
@@ -52,7 +52,7 @@ export function Ticker({lines}: {lines: string[]}) {
 function Marquee({text}: {text: string}) {
   const styles = useStyles();
   const {fontScale} = useTheme();
-  const visible = useIsVisible();
+  const visible = useIsFocused();
   const [shift] = useState(() => new Animated.Value(0));
   const [room, setRoom] = useState(0);
   const [lap, setLap] = useState(0);

@@ -9,6 +9,7 @@ import {SpecialtyChip} from '../../components/facility/SpecialtyChip';
 import {usePlaceWords} from '../../language/usePlaceWords';
 import {ROUTES} from '../../routes/names';
 import {useRegion} from '../../shared/redux/hooks';
+import {useTheme} from '../../styles/theme';
 
 export type Choices = Omit<PhoneBookFilters, 'text'>;
 
@@ -22,8 +23,10 @@ export function BookFilters({districts, choices, onChange}: Props) {
   const {t} = useTranslation();
   const words = usePlaceWords();
   const region = useRegion();
+  const {largeType} = useTheme();
   return (
     <ChipStrip>
+      {largeType && <RegionChip />}
       <View
         role="radiogroup"
         aria-label={t('search.filter.type')}
@@ -59,18 +62,15 @@ export function RegionChip() {
   const navigation = useNavigation();
   const region = usePlaceWords().shortRegion(useRegion());
   return (
-    <View style={styles.region}>
-      <Chip
-        opensList
-        label={region}
-        aria-label={t('region.change', {region})}
-        onPress={() => navigation.navigate(ROUTES.RegionPicker)}
-      />
-    </View>
+    <Chip
+      opensList
+      label={region}
+      aria-label={t('region.change', {region})}
+      onPress={() => navigation.navigate(ROUTES.RegionPicker)}
+    />
   );
 }
 
 const styles = StyleSheet.create({
   types: {flexDirection: 'row', gap: 7},
-  region: {maxWidth: '62%'},
 });

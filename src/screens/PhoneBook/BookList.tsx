@@ -7,6 +7,7 @@ import {
 import {useLayoutEffect, useRef, type ReactElement} from 'react';
 import {Keyboard, StyleSheet, View} from 'react-native';
 import type {FacilitySummary} from '../../../domain/contract/facility';
+import {ListCell} from '../../components/ListCell';
 import {useLiveListings} from '../../network/regions/useLiveListings';
 import {usePullToRefresh} from '../../shared/hooks/usePullToRefresh';
 import {useRegion} from '../../shared/redux/hooks';
@@ -21,6 +22,8 @@ import type {ListContents} from './useEntries';
 
 /** Fewer are quicker to scroll through. */
 const INDEXED_FROM = 15;
+/** Every row drawn beyond the screen is drawn again at each keystroke. */
+const DRAW_DISTANCE = 160;
 
 const kindOf = (entry: Entry) =>
   typeof entry === 'number' ? 'place' : entry.kind;
@@ -86,7 +89,9 @@ export function BookList({contents, status, footer, onRefresh}: Props) {
         ref={list}
         data={entries}
         renderItem={renderEntry}
+        CellRendererComponent={ListCell}
         getItemType={kindOf}
+        drawDistance={DRAW_DISTANCE}
         // The list holds its first visible row in place by key, which must not outlast a new filter.
         keyExtractor={entry => `${id} ${keyOf(entry)}`}
         stickyHeaderIndices={headings}

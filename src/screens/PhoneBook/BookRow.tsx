@@ -10,6 +10,7 @@ import {Highlighted} from '../../components/facility/Highlighted';
 import {LiveTags} from '../../components/facility/LiveTags';
 import {useCalendarWords} from '../../language/useCalendarWords';
 import {dotted, usePlaceWords} from '../../language/usePlaceWords';
+import {useWhereWords} from '../../language/useWhereWords';
 import {useNow} from '../../shared/hooks/useNow';
 import {GUTTER, themedStyles} from '../../styles/theme';
 import {INDEX_WIDTH} from './SideIndex';
@@ -32,10 +33,7 @@ export const BookRow = memo(function PlaceInBook({
 }: Props) {
   const words = usePlaceWords();
   const styles = useStyles();
-  const {regionCode, district, street} = facility;
-  const where = [district && words.district(regionCode, district), street]
-    .filter(Boolean)
-    .join(words.english ? ', ' : '');
+  const where = useWhereWords()(facility, {region: false, street: true});
 
   return (
     <View style={[styles.row, besideIndex && styles.besideIndex]}>

@@ -65,7 +65,7 @@ const useStyles = themedStyles(({colors, largeType}) => ({
   besideIndex: {paddingRight: INDEX_WIDTH},
   tile: {
     flexGrow: 1,
-    flexBasis: largeType ? '45%' : '30%',
+    flexBasis: largeType ? '100%' : '30%',
     minHeight: TOUCH,
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,14 +1,14 @@
 import type {BottomTabScreenProps} from '@react-navigation/bottom-tabs';
 import {useDeferredValue, useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {Header} from '../../components/Header';
 import {Screen} from '../../components/Screen';
 import {SearchField} from '../../components/SearchField';
 import {usePhoneBook} from '../../network/phoneBook/usePhoneBook';
 import type {TabParams} from '../../routes/names';
 import {useRegion} from '../../shared/redux/hooks';
-import {GUTTER, themedStyles} from '../../styles/theme';
+import {GUTTER, useTheme} from '../../styles/theme';
 import {BookFilters, RegionChip, type Choices} from './BookFilters';
 import {BookFoot} from './BookFoot';
 import {BookList} from './BookList';
@@ -20,7 +20,7 @@ export function PhoneBookScreen({
   route,
 }: BottomTabScreenProps<TabParams, 'PhoneBook'>) {
   const {t} = useTranslation();
-  const styles = useStyles();
+  const {largeType} = useTheme();
   const region = useRegion();
   const phoneBook = usePhoneBook(region);
   const {book, refetch} = phoneBook;
@@ -49,17 +49,24 @@ export function PhoneBookScreen({
   const text = useDeferredValue(typed.trim());
   const contents = useEntries(phoneBook, {...choices, text});
 
+  const field = (
+    <SearchField
+      key={timesCarried}
+      defaultValue={typed}
+      placeholder={t(largeType ? 'search.shortPrompt' : 'phoneBook.prompt')}
+      onChangeText={setTyped}
+    />
+  );
+
+  // At large type the title gives its room to the list, and the region joins the filters.
   return (
     <Screen>
-      <Header tab title={t('common.tab.PhoneBook')} right={<RegionChip />}>
-        <View style={styles.field}>
-          <SearchField
-            key={timesCarried}
-            defaultValue={typed}
-            placeholder={t('phoneBook.prompt')}
-            onChangeText={setTyped}
-          />
-        </View>
+      <Header
+        tab
+        {...(largeType
+          ? {centre: field}
+          : {title: t('common.tab.PhoneBook'), right: <RegionChip />})}>
+        {!largeType && <View style={styles.field}>{field}</View>}
         <BookFilters
           districts={book?.districts ?? []}
           choices={choices}
@@ -83,6 +90,6 @@ export function PhoneBookScreen({
   );
 }
 
-const useStyles = themedStyles(() => ({
+const styles = StyleSheet.create({
   field: {paddingHorizontal: GUTTER, paddingBottom: 6},
-}));
+});

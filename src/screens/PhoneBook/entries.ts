@@ -3,7 +3,7 @@ import type {Helpline} from '../../../domain/helplines';
 import type {Listing} from '../../../domain/phoneBook/openPhoneBook';
 import type {RecentCall} from '../../shared/redux/recents';
 
-export type Group = 'recentCalls' | 'favourites' | 'helplines';
+type Group = 'recentCalls' | 'favourites' | 'helplines';
 
 /** A row of the book is only its number, so that thousands cost nothing until they scroll into view. */
 export type Entry =

@@ -68,7 +68,7 @@ export function useEntries(
   const contents = useMemo(
     () => ({
       book,
-      text,
+      text: book ? text : '',
       count: listing.rows.length,
       /** Changes when the list should start again from its top. */
       id: [book?.region, order, type, district, specialty, text].join(),

@@ -9,6 +9,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import type {SearchHit} from '../../../domain/contract/search';
 import {Button} from '../../components/Button';
 import {CARD_PADDING, Divider, RowsCard} from '../../components/Card';
+import {ListCell} from '../../components/ListCell';
 import {ListRow} from '../../components/ListRow';
 import {FailureRow, SavedDataBanner} from '../../components/states/Failure';
 import {Spinner} from '../../components/states/Loading';
@@ -49,6 +50,7 @@ export function ResultList({results, search, origin, onChoose}: Props) {
     <FlashList
       ref={list}
       data={hits}
+      CellRendererComponent={ListCell}
       keyExtractor={hit => hit.id}
       renderItem={({item, index}) => (
         <View

@@ -1,15 +1,13 @@
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import type {SearchFilters, SearchHit} from '../../../domain/contract/search';
 import {formatDistance} from '../../../domain/distance';
 import {highlight} from '../../../domain/search/highlight';
 import {AppText} from '../../components/AppText';
 import {FacilityRow} from '../../components/facility/FacilityRow';
 import {Highlighted} from '../../components/facility/Highlighted';
-import {LiveTags} from '../../components/facility/LiveTags';
-import {OpenStatusText} from '../../components/facility/OpenStatusText';
-import {Tag} from '../../components/Tag';
+import {StatusTags} from '../../components/facility/StatusTags';
 import {dotted, usePlaceWords} from '../../language/usePlaceWords';
+import {useWhereWords} from '../../language/useWhereWords';
 
 /** Fewer characters of a street or a number match by chance. */
 const TELLING = 3;
@@ -29,16 +27,13 @@ export const ResultRow = memo(function Result({
   hit,
   filters: {q = '', emergency},
 }: Props) {
-  const {t} = useTranslation();
   const words = usePlaceWords();
-  const {regionCode, district, street, distanceKm} = hit;
+  const {street, distanceKm} = hit;
   const phone = words.phone(hit);
-  const areas = [
-    words.shortRegion(regionCode),
-    district && words.district(regionCode, district),
-    street && isAskedFor(street, q) && street,
-  ].filter(Boolean);
-  const where = words.english ? areas.reverse().join(', ') : areas.join('');
+  const where = useWhereWords()(hit, {
+    region: true,
+    street: isAskedFor(street ?? '', q),
+  });
 
   return (
     <FacilityRow
@@ -60,14 +55,7 @@ export const ResultRow = memo(function Result({
           <Highlighted text={phone} query={q} shortest={TELLING} />
         </AppText>
       )}
-      {/* Outpatient hours would turn away someone who needs the emergency room. */}
-      {!emergency && <OpenStatusText facility={hit} />}
-      {hit.hasEmergencyRoom && !hit.psychiatric && (
-        <Tag tone="amber" label={t('facility.emergencyRoom')} />
-      )}
-      {!emergency && (
-        <LiveTags queue={hit.queue} bookingEnabled={hit.bookingEnabled} />
-      )}
+      <StatusTags facility={hit} queue={hit.queue} emergency={emergency} />
     </FacilityRow>
   );
 });

@@ -9,6 +9,7 @@ import {SearchField} from '../../components/SearchField';
 import type {ScreenProps, StackParams} from '../../routes/names';
 import {useDebounced} from '../../shared/hooks/useDebounced';
 import {useOnline} from '../../shared/services';
+import {useTheme} from '../../styles/theme';
 import {FilterChips, type Choices} from './FilterChips';
 import {NoResults} from './NoResults';
 import {Results} from './Results';
@@ -27,6 +28,7 @@ export const SearchScreen = ({route}: ScreenProps<'Search'>) => (
 function Search({start = {}}: {start: StackParams['Search']}) {
   const {t} = useTranslation();
   const online = useOnline();
+  const {largeType} = useTheme();
   const [typed, setTyped] = useState(String(start.q ?? ''));
   const [choices, setChoices] = useState<Choices>({
     type: facilityType.safeParse(start.type).data,
@@ -88,7 +90,7 @@ function Search({start = {}}: {start: StackParams['Search']}) {
             key={timesRecalled}
             autoFocus={!typed && !filtered}
             defaultValue={typed}
-            placeholder={t('search.prompt')}
+            placeholder={t(largeType ? 'search.shortPrompt' : 'search.prompt')}
             onChangeText={setTyped}
             onSubmitEditing={remember}
           />
