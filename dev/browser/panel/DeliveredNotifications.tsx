@@ -29,6 +29,7 @@ function NotificationBanner({reminder}: {reminder: Reminder}) {
 /** The pretend phone's alarms and its tray. The newest notification also shows over the app. */
 export function DeliveredNotifications() {
   const allowed = useSignal(phoneSettings).notifications === 'granted';
+  const registered = useSignal(memoryPush.deviceId) !== null;
   const tray = useSignal(memoryPush.tray);
   const [next] = useSignal(memoryPush.pending)
     .filter(({time}) => time)
@@ -50,7 +51,7 @@ export function DeliveredNotifications() {
           </button>
         </>
       ) : (
-        <p>No alarm is set.</p>
+        <p>{registered ? 'No alarm is set.' : 'Nobody is signed in.'}</p>
       )}
       {allowed &&
         tray.map(({id, title}) => (

@@ -1,3 +1,4 @@
+import type {SyntheticEvent} from 'react';
 import {createPortal} from 'react-dom';
 import {localTime} from '../../../domain/localTime';
 import {instantOf} from '../../../domain/reminders/times';
@@ -9,8 +10,11 @@ const showModal = (dialog: HTMLDialogElement | null) => dialog?.showModal();
 export function DateTimePicker(props: DateTimePickerProps) {
   const shown = localTime(props.value);
   const part = props.mode === 'date' ? 'date' : 'clock';
-  const confirm = (form: FormData) =>
-    props.onConfirm(instantOf({...shown, [part]: form.get(part)}));
+  const confirm = (event: SyntheticEvent<HTMLFormElement>) => {
+    event.preventDefault();
+    const picked = new FormData(event.currentTarget).get(part);
+    props.onConfirm(instantOf({...shown, [part]: picked}));
+  };
 
   return (
     props.open &&
@@ -21,7 +25,7 @@ export function DateTimePicker(props: DateTimePickerProps) {
         lang={props.languageTag}
         aria-label={props.title}
         onCancel={props.onCancel}>
-        <form action={confirm}>
+        <form onSubmit={confirm}>
           <h2>{props.title}</h2>
           <input
             required

@@ -31,7 +31,7 @@ export const reminders = {
   empty: {
     title: ['還沒有提醒', 'No reminders yet'],
     message: [
-      '領藥、回診、量血壓，時間到了就通知你，沒有網路也會響。',
+      '不管是領藥、回診還是量血壓，時間到了就通知你，沒有網路也會響。',
       'For a refill, a visit or a daily check. They ring without a connection too.',
     ],
   },
@@ -66,9 +66,9 @@ export const reminders = {
     type: ['類型', 'Type'],
     title: ['標題', 'Title'],
     titlePrompt: {
-      prescription: ['例如：幫媽媽領藥', 'Such as: Collect Mum’s medicine'],
-      appointment: ['例如：女兒回診', 'Such as: Follow-up visit'],
-      other: ['例如：量血壓', 'Such as: Check blood pressure'],
+      prescription: ['例如：幫媽媽領藥', 'e.g. Mum’s pills'],
+      appointment: ['例如：女兒回診', 'e.g. Check-up'],
+      other: ['例如：量血壓', 'e.g. Eye drops'],
     },
     titleMissing: ['請輸入標題', 'Enter a title'],
     date: ['日期', 'Date'],
@@ -76,7 +76,7 @@ export const reminders = {
     repeat: ['重複', 'Repeat'],
     interval: ['每幾天一次', 'Days between reminders'],
     note: ['備註（選填）', 'Note (optional)'],
-    hasFaults: ['請先修正標示紅色的欄位', 'Correct what is marked in red'],
+    hasFaults: ['請先修正上面標示的欄位', 'Check the fields above'],
   },
   remove: {
     action: ['刪除提醒', 'Delete reminder'],
@@ -105,19 +105,22 @@ export const reminders = {
     action: ['慢箋領藥', 'Chronic refill'],
     title: ['慢箋領藥提醒', 'Chronic refill reminders'],
     intro: [
-      '依慢性病連續處方箋，算出第 2、3 次領藥的日子。處方箋上印的日期為準，不同時請直接修改。',
+      '依慢性病連續處方箋，算出第 2、3 次領藥的日子。請以處方箋上印的日期為準，不同時可直接修改。',
       'Sets the second and third pickups of a refill prescription (慢性病連續處方箋). If the dates printed on it differ, use those.',
     ],
     firstPickup: ['第 1 次領藥日', 'First pickup'],
     daysSupplied: ['每次給藥天數', 'Days supplied'],
     patient: ['用藥的人（選填）', 'Who it is for (optional)'],
-    patientPrompt: ['例如：媽媽', 'Such as: Mum'],
+    patientPrompt: ['例如：媽媽', 'e.g. Mum'],
     time: ['提醒時間', 'Remind me at'],
     pickup: {
       second: ['第 2 次領藥', 'Second pickup'],
       third: ['第 3 次領藥', 'Third pickup'],
     },
-    window: ['可領藥：{{from}}至 {{to}}', 'Collect from {{from}} to {{to}}'],
+    window: [
+      '預估可領藥：{{from}}至 {{to}}',
+      'Usually from {{from}} to {{to}}',
+    ],
     passed: [
       '時間已過，這次不會設定提醒',
       'This time has passed, so it gets no reminder',

@@ -13,6 +13,7 @@ export function createAlarmKeeper(
   store: DeviceStore,
 ) {
   const marks = () => store.getState().reminderMarks;
+  let registeredInThisRun = false;
 
   async function handOverTo(userId: string | null) {
     const {registration} = marks();
@@ -21,12 +22,15 @@ export function createAlarmKeeper(
       : (await notifications.scheduledReminderIds()).length > 0;
     if (someoneElses) {
       await push.unregister();
+      registeredInThisRun = false;
       store.dispatch(deviceUnregistered());
     }
-    if (userId && !marks().registration) {
+    if (userId && !registeredInThisRun) {
       const deviceId = marks().deviceId ?? uuid.v4();
+      const since = marks().registration?.since ?? Date.now();
       await push.register(deviceId);
-      store.dispatch(deviceRegistered({deviceId, userId, since: Date.now()}));
+      registeredInThisRun = true;
+      store.dispatch(deviceRegistered({deviceId, userId, since}));
     }
   }
 

@@ -51,7 +51,7 @@ export function RefillFormScreen() {
   const [tried, setTried] = useState(false);
   const leave = useDiscardGuard(!shallowEqual(fields, initial));
   const change = (part: Partial<typeof fields>) =>
-    setFields({...fields, ...part});
+    setFields(latest => ({...latest, ...part}));
 
   const {firstPickup, edited, clock, facility} = fields;
   const name = fields.patient.trim();

@@ -26,14 +26,9 @@ import {Choices} from './Choices';
 import {draftOf, INTERVAL_DAYS, repeatDaysOf, type Fields} from './fields';
 import {WhenCard} from './WhenCard';
 
-/** `start` is read once. */
-export function ReminderForm({
-  start,
-  saved,
-}: {
-  start: Fields;
-  saved?: Reminder;
-}) {
+/** Its props are read once, so that a refresh never changes what is being edited. */
+export function ReminderForm(props: {start: Fields; saved?: Reminder}) {
+  const [{start, saved}] = useState(props);
   const {t} = useTranslation();
   const faultOf = useTextFault();
   const confirm = useConfirm();
@@ -42,7 +37,7 @@ export function ReminderForm({
   const saving = useSaveReminder(id);
   const deleting = useDeleteReminder();
 
-  const [{when: initialWhen, ...initialWords}] = useState(start);
+  const {when: initialWhen, ...initialWords} = start;
   const [words, setWords] = useState(initialWords);
   const [when, setWhen] = useState(initialWhen);
   const [triedAt, setTriedAt] = useState<Date>();

@@ -1,4 +1,5 @@
 import Bell from 'lucide-react-native/icons/bell';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {SectionList, View} from 'react-native';
 import type {Reminder} from '../../../domain/contract/reminder';
@@ -19,9 +20,10 @@ interface Props {
   reminders: Reminder[];
   error: unknown;
   refetch(): Promise<unknown>;
+  foot: ReactElement | null;
 }
 
-export function ReminderList({reminders, error, refetch}: Props) {
+export function ReminderList({reminders, error, refetch, foot}: Props) {
   const {t} = useTranslation();
   const styles = useStyles();
   const pull = usePullToRefresh(refetch);
@@ -37,6 +39,7 @@ export function ReminderList({reminders, error, refetch}: Props) {
           title={t('reminders.empty.title')}
           message={t('reminders.empty.message')}
         />
+        {foot}
       </Body>
     );
   }
@@ -57,6 +60,8 @@ export function ReminderList({reminders, error, refetch}: Props) {
           <PermissionBanner />
         </>
       }
+      ListFooterComponentStyle={styles.foot}
+      ListFooterComponent={foot}
       renderSectionHeader={({section}) => (
         <AppText role="heading" variant="title" style={styles.heading}>
           {t(`reminders.group.${section.key}`)}
@@ -80,6 +85,7 @@ export function ReminderList({reminders, error, refetch}: Props) {
 const useStyles = themedStyles(({colors}) => ({
   list: {paddingHorizontal: GUTTER, paddingTop: 10, paddingBottom: 24},
   banners: {gap: 10},
+  foot: {marginTop: 10},
   heading: {paddingVertical: 10},
   row: {paddingHorizontal: CARD_PADDING, backgroundColor: colors.card},
   first: {borderTopLeftRadius: RADIUS, borderTopRightRadius: RADIUS},
