@@ -5,6 +5,7 @@ import Star from 'lucide-react-native/icons/star';
 import Users from 'lucide-react-native/icons/users';
 import {useTranslation} from 'react-i18next';
 import {pinnedIds} from '../../../domain/favourites';
+import {nextRing} from '../../../domain/reminders/times';
 import {RowsCard} from '../../components/Card';
 import {ListRow} from '../../components/ListRow';
 import {useFavourites} from '../../network/favourites/useFavourites';
@@ -12,6 +13,7 @@ import {useMembers} from '../../network/members/useMembers';
 import {useReminders} from '../../network/reminders/useReminders';
 import {useWaterToday} from '../../network/water/useWaterToday';
 import {ROUTES} from '../../routes/names';
+import {useNow} from '../../shared/hooks/useNow';
 
 /** A row has its figure once that is known. Its own screen tells of any failure. */
 export function PersonalRows() {
@@ -19,6 +21,7 @@ export function PersonalRows() {
   const {navigate} = useNavigation();
   const favourites = useFavourites().data;
   const reminders = useReminders().data;
+  const now = useNow();
   const members = useMembers().data;
   const water = useWaterToday().data;
 
@@ -44,7 +47,7 @@ export function PersonalRows() {
         value={
           reminders &&
           t('me.remindersFigure', {
-            on: reminders.filter(({active}) => active).length,
+            on: reminders.filter(reminder => nextRing(reminder, now)).length,
           })
         }
         onPress={() => navigate(ROUTES.Reminders)}
