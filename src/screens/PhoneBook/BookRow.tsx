@@ -50,7 +50,7 @@ export const BookRow = memo(function PlaceInBook({
         <AppText variant="note" color={facility.phone ? 'text' : 'quiet'}>
           <Highlighted
             text={words.phone(facility)}
-            query={query}
+            query={/[\d０-９]/.test(query) ? query : ''}
             shortest={3}
           />
         </AppText>
