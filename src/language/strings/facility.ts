@@ -53,11 +53,11 @@ export const facility = {
     usuallyOpen: ['{{part}}通常有診', 'Usually open this {{part}}'],
     usuallyOpen_pharmacy: ['{{part}}通常有營業', 'Usually open this {{part}}'],
     usuallyClosed: [
-      '通常{{day}}{{part}}才有診',
+      '通常{{day}}{{part}}開診',
       'Usually closed until {{day}} {{part}}',
     ],
     usuallyClosed_pharmacy: [
-      '通常{{day}}{{part}}才營業',
+      '通常{{day}}{{part}}開門',
       'Usually closed until {{day}} {{part}}',
     ],
     today: ['今天', 'this'],

@@ -26,7 +26,12 @@ export const SAVED_SHAPES = {
       z.object({logged: z.array(z.object({id: z.string()})), undoneIds: texts}),
     ),
   }),
-  reminderMarks: z.object({}),
+  reminderMarks: z.object({
+    deviceId: z.string().nullable(),
+    registration: z.object({userId: z.string(), since: z.number()}).nullable(),
+    closedOffers: texts,
+    seenTimes: z.record(z.string(), z.number()),
+  }),
   feedbackDraft: z.object({
     kind: feedbackRequest.shape.kind,
     facilityName: z.string(),
