@@ -4,7 +4,7 @@ import {createCatalogue, type ColumnOf} from '../search/catalogue';
 import {match, type Match} from '../search/match';
 import {append} from '../search/postings';
 import {readQuery} from '../search/query';
-import {forEachRow, hasRow} from '../search/rowSet';
+import {hasRow} from '../search/rowSet';
 import {
   FORMAT_VERSION,
   NAME_FIELDS,
@@ -72,23 +72,20 @@ function inSections({candidates}: Match, order: Section[]): Listing {
   return listing;
 }
 
-function bestFirst(
-  {candidates, costOf}: Match,
-  order: Section[],
-  size: number,
-): Listing {
-  const costs = new Float32Array(size).fill(Infinity);
-  forEachRow(candidates, row => (costs[row] = costOf(row)));
-
+function bestFirst({candidates, costOf}: Match, order: Section[]): Listing {
   // There are few distinct costs, so grouping is far quicker than sorting the rows.
   const rowsByCost = new Map<number, number[]>();
   for (const {rows} of order) {
     rows.forEach(
-      row => costs[row]! < Infinity && append(rowsByCost, costs[row]!, row),
+      row => hasRow(candidates, row) && append(rowsByCost, costOf(row), row),
     );
   }
+  rowsByCost.delete(Infinity);
   const groups = [...rowsByCost].sort(([a], [b]) => a - b);
-  return {rows: groups.flatMap(([, rows]) => rows), sections: []};
+  return {
+    rows: groups.reduce<number[]>((all, [, rows]) => all.concat(rows), []),
+    sections: [],
+  };
 }
 
 /** Throws when the text is damaged, or in another version's format. */
@@ -126,7 +123,7 @@ export function openPhoneBook(json: string): PhoneBook {
     filter({text = '', ...filters}, order) {
       const found = match(catalogue, {...filters, q: text});
       return readQuery(text)
-        ? bestFirst(found, orders[order], size)
+        ? bestFirst(found, orders[order])
         : inSections(found, orders[order]);
     },
   };

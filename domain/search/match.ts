@@ -46,9 +46,10 @@ function matchText(catalogue: Catalogue, typed: string): Match {
   const steps = stepsWithTypos(query, at =>
     kinds.some(({from, to}) => from <= at && at < to),
   );
+  const {candidates, named} = candidatesOf(catalogue, steps, terms);
   return {
-    candidates: candidatesOf(catalogue, steps, terms),
-    ...createScorer(catalogue, {...query, steps}, terms),
+    candidates,
+    ...createScorer(catalogue, {...query, steps}, terms, named),
   };
 }
 

@@ -17,12 +17,14 @@ const NO_MATCH = COST.limit + 1;
 
 /**
  * A row's cost is that of the cheapest way to cover the whole query with terms that
- * describe it and runs of its names. `terms` are grouped by where they start.
+ * describe it and runs of its names. `terms` are grouped by where they start, and
+ * only the names of `named` rows are worth reading.
  */
 export function createScorer(
   catalogue: Catalogue,
   query: Query,
   terms: Term[][],
+  named: RowSet,
 ): Scorer {
   const {length} = query.text;
   const allNames = catalogue.names();
@@ -100,15 +102,17 @@ export function createScorer(
   const startsWithPlainTerm = terms[0]?.some(term => term.cost === COST.plain);
 
   function costOf(row: number) {
+    const isNamed = hasRow(named, row);
     // The thousands that match 牙醫診所 by its words need no look at their names.
     if (
+      isNamed &&
       startsWithPlainTerm &&
       !hasRow(favoured, row) &&
       cheapestCover(row, false) === COST.plain
     ) {
       return COST.plain;
     }
-    const cost = cheapestCover(row, true);
+    const cost = cheapestCover(row, isNamed);
     return cost < NO_MATCH ? cost : Infinity;
   }
 
