@@ -4,9 +4,12 @@ import {oncePer} from '../../domain/readings/once';
 
 type Hit = {facility: Facility} & Omit<SearchHit, keyof Facility>;
 
+// Not Buffer.from, whose small results each keep a shared 8 kB slab alive.
+const encoder = new TextEncoder();
+
 /** A facility's JSON after its opening brace. Writing 20 anew would take longer than finding them. */
 const fieldsOf = oncePer((facility: Facility) =>
-  Buffer.from(JSON.stringify(facility).slice(1)),
+  encoder.encode(JSON.stringify(facility).slice(1)),
 );
 
 /** The JSON of a SearchPage. */
@@ -14,7 +17,7 @@ export function encodePage(
   hits: Hit[],
   {page, hasMore}: Omit<SearchPage, 'items'>,
 ): Buffer {
-  const parts: Buffer[] = [
+  const parts: Uint8Array[] = [
     Buffer.from(`{"page":${page},"hasMore":${hasMore},"items":[`),
   ];
   hits.forEach(({facility, distanceKm, queue}, index) => {

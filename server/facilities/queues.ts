@@ -9,6 +9,7 @@ export async function loadQueues(
   if (facilityIds.length === 0) {
     return new Map();
   }
+  // The subquery hides the list's length. Seeing it, PostgreSQL would plan every call anew.
   const {rows} = await db.query<QueueStatus>({
     name: 'load-queues',
     text: `
@@ -16,7 +17,7 @@ export async function loadQueues(
              open, updated_at AS "updatedAt"
       FROM queue_status
       JOIN online_facilities ON online_facilities.id = facility_id
-      WHERE facility_id = ANY($1)`,
+      WHERE facility_id = ANY(ARRAY(SELECT unnest($1::text[])))`,
     values: [facilityIds],
   });
   return new Map(rows.map(queue => [queue.facilityId, queue]));
