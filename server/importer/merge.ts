@@ -16,6 +16,7 @@ import {
   type Week,
 } from './sources/source';
 import {withDistrict} from './withDistrict';
+import {withEmergencyNote} from './withEmergencyNote';
 
 /** The place as a row leaves it, or the reason that the row is skipped. */
 type Outcome = Place | string;
@@ -122,6 +123,7 @@ export function merge(stored: Places, sources: Source[]) {
   }
   ofFormat(sources, 'coordinates').forEach(file => apply(file, withPosition));
   ofFormat(sources, 'sessions').forEach(file => apply(file, withWeek));
+  places.forEach((place, id) => places.set(id, withEmergencyNote(place)));
 
   return {places, skipped, keptOpen};
 }

@@ -39,6 +39,7 @@ function readRow(id: string, cell: Cells, today: string): Listing | Skip {
     address: cell('地址'),
     phone: phone && restoreDigits(phone),
     specialties: cell('診療科別'),
+    services: cell('服務項目'),
     hasEmergencyRoom: emergencyRoomOf(kind, cell('服務項目')),
     category: cell('醫事機構種類'),
   });

@@ -13,6 +13,7 @@ interface ListingText {
   address?: string;
   phone?: string;
   specialties?: string;
+  services?: string;
   hasEmergencyRoom?: boolean;
   category?: string;
 }
@@ -20,14 +21,15 @@ interface ListingText {
 const toHalfWidth = (name: string) =>
   name.replace(/[０-９Ａ-Ｚａ-ｚ]/g, letter => letter.normalize('NFKC'));
 
-const splitList = (list: string) => [
-  ...new Set(
-    list
-      .normalize('NFKC')
-      .split(/[、,; ]/)
-      .filter(Boolean),
-  ),
-];
+/** Nearly every dialysis centre gives it as a service, and not as a specialty. */
+function readSpecialties(list: string, services = '') {
+  const names = list
+    .normalize('NFKC')
+    .split(/[、,; ]/)
+    .filter(Boolean);
+  const implied = services.includes('血液透析') ? ['洗腎科'] : [];
+  return [...new Set([...names, ...implied])];
+}
 
 export function readListing(
   id: string,
@@ -54,7 +56,9 @@ export function readListing(
     ...nameFacility({id, name, type: kind.type}),
     ...address,
     ...(phone !== undefined && parsePhone(phone, address.regionCode)),
-    ...(specialties !== undefined && {specialties: splitList(specialties)}),
+    ...(specialties !== undefined && {
+      specialties: readSpecialties(specialties, text.services),
+    }),
     ...(hasEmergencyRoom !== undefined && {
       hasEmergencyRoom: hasEmergencyRoom && kind.type === 'hospital',
     }),

@@ -53,6 +53,7 @@ function readRecord(id: string, record: LookUpRecord): Listing | Skip {
     address: record.hosP_ADDR,
     phone: record.hosptel,
     specialties: record.funC_TYPE,
+    services: record.srV_LIST,
     hasEmergencyRoom:
       Boolean(record.firsT_AID_LEVEL) ||
       record.srV_LIST?.includes(EMERGENCY_SERVICE),

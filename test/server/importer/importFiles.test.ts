@@ -262,3 +262,48 @@ test('an import killed midway shows nothing, leaves nothing, and can be run agai
     open: {total: 2},
   });
 });
+
+test('a note that denies an emergency room wins, whichever file comes first, until it changes', async () => {
+  const hospital = [aHospital({note: '本院無急診'})];
+  const after = async (...texts) => {
+    await load(...texts);
+    return (await onlyRow()).has_emergency_room;
+  };
+  expect(await after(listOf(hospital))).toBe(true);
+  expect(await after(sessionsOf(hospital))).toBe(false);
+  expect(await after(listOf(hospital))).toBe(false);
+  expect(await after(recordsOf(hospital))).toBe(false);
+  expect(await after(listOf(hospital), sessionsOf([aHospital()]))).toBe(true);
+});
+
+test.each([
+  ['無急診，週六下午無門診', false],
+  ['週日休診。（未提供夜診及急診服務）', false],
+  ['請先來電，本院無急診、快篩服務。', false],
+  ['晚上10點至隔日早上8點無提供急診服務', true],
+  ['急診8:30~21:45（未提供24小時急診）', true],
+  ['急診全年無休，無急診掛號費', true],
+])('with the note %s, hasEmergencyRoom is %s', async (note, expected) => {
+  const hospital = [aHospital({note})];
+  await load(recordsOf(hospital), sessionsOf(hospital));
+  expect((await onlyRow()).has_emergency_room).toBe(expected);
+});
+
+test.each([recordsOf, listOf])(
+  '%p: haemodialysis adds its specialty, last and once',
+  async format => {
+    const services = '門診診療,血液透析';
+    await load(
+      format([
+        aPlace({services}),
+        aPlace({id: '3521010002', services, specialties: ['洗腎科', '內科']}),
+        aPlace({id: '3521010003', services: '腹膜透析業務'}),
+      ]),
+    );
+    expect((await rows()).map(row => row.specialties.join())).toEqual([
+      '兒科,家醫科,洗腎科',
+      '洗腎科,內科',
+      '兒科,家醫科',
+    ]);
+  },
+);

@@ -29,7 +29,10 @@ describeOnRealData('the archived directory', () => {
   test('every clinic, pharmacy and hospital is loaded', () => {
     expect(places.length).toBe(29001);
     expect(where(place => place.type === 'hospital').length).toBe(452);
-    expect(where(place => place.hasEmergencyRoom).length).toBe(286);
+    expect(where(place => place.hasEmergencyRoom).length).toBe(284);
+    expect(
+      where(place => place.specialties.includes('洗腎科')).length,
+    ).toBeGreaterThan(730);
     expect(where(place => place.usualWeek !== null).length).toBe(28375);
     expect(where(place => !place.phone).length).toBe(11);
   });
