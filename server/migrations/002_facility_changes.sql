@@ -10,7 +10,7 @@ CREATE INDEX ON facility_changes (changed_in);
 
 -- Runs as its owner, so the staff edition's role needs no right to this table.
 CREATE FUNCTION note_facility_changes() RETURNS trigger
-LANGUAGE plpgsql SECURITY DEFINER SET search_path FROM CURRENT AS $$
+LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
 BEGIN
   INSERT INTO facility_changes
   SELECT id, pg_current_xact_id() FROM changed
@@ -18,6 +18,7 @@ BEGIN
   RETURN NULL;
 END
 $$;
+REVOKE EXECUTE ON FUNCTION note_facility_changes FROM PUBLIC;
 
 CREATE TRIGGER note_inserts AFTER INSERT ON facilities
 REFERENCING NEW TABLE AS changed EXECUTE FUNCTION note_facility_changes();

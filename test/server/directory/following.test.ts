@@ -146,10 +146,11 @@ test.each([
   '[null]',
   '[{"day": 7, "open": "09:00", "close": "12:00"}]',
   '[{"day": 2, "open": "09:00", "close": "12:00"}, {"day": 3, "open": 9}]',
-])('hours of %s count as unknown', async hours => {
+])('hours of %s are refused, and the old ones stay', async hours => {
   const id = await add({hours: daily('09:00', '12:00')});
-  await update(id, `hours = '${hours}'`);
+  await expect(update(id, `hours = '${hours}'`)).rejects.toThrow(
+    /hours must be a list like/,
+  );
   await directory.refresh();
-  expect(directory.find(id).hours).toEqual([]);
-  expect(idsMatching({openNow: true})).not.toContain(id);
+  expect(directory.find(id).hours).toEqual(daily('09:00', '12:00'));
 });

@@ -141,6 +141,90 @@ describe('under the staff role', () => {
     });
   });
 
+  test('a slot keeps its time while it has bookings', async () => {
+    const {visit} = await world.signUpFamily();
+    const change = sql =>
+      client.query(`UPDATE slots SET ${sql} WHERE id = $1`, [visit.slotId]);
+    const move = column => change(`${column} = ${column} + '10 minutes'`);
+
+    for (const column of ['starts_at', 'ends_at']) {
+      await expect(move(column)).rejects.toMatchObject({
+        constraint: 'booked_slot_keeps_its_time',
+      });
+    }
+    await change('starts_at = starts_at, capacity = 5');
+    await staff.answer(visit.id, 'rejected');
+    expect((await move('starts_at')).rowCount).toBe(1);
+  });
+
+  async function storedPeriod(fields) {
+    const {rows} = await client.query(
+      'UPDATE facilities SET hours = $2 WHERE id = $1 RETURNING hours',
+      [
+        world.clinic.id,
+        JSON.stringify([{day: 1, open: '09:00', close: '24:00:00', ...fields}]),
+      ],
+    );
+    return rows[0].hours[0];
+  }
+
+  test.each([
+    {open: '9:00'},
+    {open: '09:00:00'},
+    {open: '0900'},
+    {open: ' ０９：００'},
+    {day: '1'},
+  ])('hours with %j are tidied', async fields => {
+    expect(await storedPeriod(fields)).toEqual({
+      day: 1,
+      open: '09:00',
+      close: '24:00',
+    });
+  });
+
+  test.each([
+    {open: '9'},
+    {open: '9:0'},
+    {open: '09:00:30'},
+    {close: '9:00 PM'},
+    {close: '24:30'},
+    {close: undefined},
+    {day: 1.5},
+    {day: 'Mon'},
+  ])('hours with %j are refused, naming the place', fields =>
+    expect(storedPeriod(fields)).rejects.toThrow(
+      `facility ${world.clinic.id} has {`,
+    ),
+  );
+
+  test.each(['-infinity', 'infinity', '280000-01-01'])(
+    '%s is no time',
+    async time => {
+      const {id} = world.clinic;
+      const addSlot = `INSERT INTO slots (facility_id, starts_at, ends_at, capacity)
+                     VALUES ($1, least($2, now()), greatest($2, now()), 1)`;
+      await expect(staff.setQueue(id, {updatedAt: time})).rejects.toThrow(
+        'updated_at_in_range',
+      );
+      await expect(
+        staff.addNews(id, {text: '休診', publishedAt: time}),
+      ).rejects.toThrow('published_at_in_range');
+      await expect(client.query(addSlot, [id, time])).rejects.toThrow(
+        '_at_in_range',
+      );
+    },
+  );
+
+  test("functions with their owner's rights are out of reach, and have a fixed search path", async () => {
+    const {rows} = await client.query(
+      `SELECT DISTINCT has_function_privilege(oid, 'EXECUTE') AS callable, proconfig
+       FROM pg_proc WHERE prosecdef`,
+    );
+    expect(rows).toEqual([
+      {callable: false, proconfig: ['search_path=public, pg_temp']},
+    ]);
+  });
+
   test('rejecting a whole slot passes over a cancelled booking', async () => {
     const {backend, visit} = await world.signUpFamily();
     await book(backend, visit.slotId);
