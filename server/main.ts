@@ -2,6 +2,7 @@ import path from 'node:path';
 import {createRemoteJWKSet} from 'jose';
 import {pino} from 'pino';
 import {PROVIDERS} from '../domain/contract/account';
+import {NHI_SOURCE} from '../domain/contract/facility';
 import {createApi} from './api';
 import {forEachProvider, PROVIDER_RULES} from './auth/providers';
 import {runCommand} from './commands/runCommand';
@@ -33,12 +34,22 @@ runCommand(async () => {
       createRemoteJWKSet(new URL(PROVIDER_RULES[provider].keysUrl)),
     ),
   });
-  const {log} = api.context;
+  const {log, directory, now} = api.context;
   // Node's own report would print the error whole, with any personal data in it.
   process.on('uncaughtException', error => {
     log.fatal({err: error}, 'crashed');
     process.exit(1);
   });
+
+  const madeUp = directory
+    .matching({}, now())
+    .filter(({source}) => source !== NHI_SOURCE);
+  if (madeUp.length > 0) {
+    log.warn(
+      {places: madeUp.length},
+      'This database holds made-up places from `npm run dev`. They, and any simulated queues and slots, will be served as real. For the public, import into a new database.',
+    );
+  }
 
   const server = await listen(api.app, settings.PORT, settings.LISTEN_HOST);
   const stopped = stopSignal();

@@ -12,8 +12,13 @@ export const regionCode = z.enum(REGION_CODES);
 const inThisEra = (value: string) => /^2[01]\d\d-/.test(value);
 const OUT_OF_ERA = 'The year must be between 2000 and 2199';
 
-export const instant = z.iso
-  .datetime({offset: true, abort: true})
+/** ISO 8601 with an offset, in any year. The seconds may be left out. */
+export const anyInstant = z
+  .string()
+  .overwrite(value => value.replace(/T\d\d:\d\d(?=[Z+-])/, '$&:00'))
+  .check(z.iso.datetime({offset: true, abort: true}));
+
+export const instant = anyInstant
   .refine(inThisEra, {error: OUT_OF_ERA, abort: true})
   .overwrite(value => new Date(value).toISOString());
 

@@ -18,13 +18,14 @@ export type WaterEntry = z.infer<typeof waterEntry>;
 /** Entries are checked one by one, so that a bad one never blocks the rest. */
 export const waterBatch = z.object({
   entries: z
-    .array(z.looseObject({id: z.string().max(64)}))
-    .max(MAX_ENTRIES_PER_BATCH),
+    .array(z.unknown())
+    .max(MAX_ENTRIES_PER_BATCH)
+    .describe('Each a WaterEntry'),
 });
 
 export const waterReceipt = z.object({
   stored: z.array(uuid),
-  refused: z.array(z.object({id: z.string(), code: z.string()})),
+  refused: z.array(z.object({id: z.string().nullable(), code: z.string()})),
 });
 export type WaterReceipt = z.infer<typeof waterReceipt>;
 

@@ -14,7 +14,7 @@ type Timing = Pick<Reminder, 'fireAt' | 'repeatDays' | 'active'>;
 /** How things stand in the account that is saving a reminder. */
 export interface ReminderFacts {
   /** The reminder as last saved, if it ever was. */
-  saved: Timing | null;
+  saved: (Timing & Pick<Reminder, 'wallClock'>) | null;
   reminderCount: number;
   facilityExists: boolean;
   /** Null unless the draft names one of the account's own appointments. */
@@ -44,8 +44,9 @@ export function checkReminder(
       );
     }
   }
-  const time = ringsOnceAt(draft);
-  // A retry may arrive after the time that it first asked for.
+  const time =
+    draft.active && !saved ? Date.parse(draft.fireAt) : ringsOnceAt(draft);
+  // A retry may arrive after the time that it first asked for, and a saved series runs on from any of its turns.
   if (time !== null && time <= now.getTime() && time !== ringsOnceAt(saved)) {
     throw new ApiError('time_has_passed', 'fireAt must be in the future');
   }
@@ -63,6 +64,26 @@ export function nextFireAt({fireAt, repeatDays}: Timing, now: Date): string {
   const period = repeatDays * DAY_MS;
   const repeats = Math.floor((now.getTime() - first) / period) + 1;
   return new Date(first + repeats * period).toISOString();
+}
+
+/**
+ * The phone rings a series by `wallClock`, so one left behind by a caller
+ * who moved only `fireAt` is dropped, also when that request comes again.
+ */
+export function withoutStaleWallClock(
+  draft: ReminderDraft,
+  {saved}: ReminderFacts,
+  now: Date,
+): ReminderDraft {
+  // With a new repeat, a phone abroad rightly sends the same wall clock for another instant.
+  if (draft.repeatDays !== saved?.repeatDays) {
+    return draft;
+  }
+  const isStale = saved.wallClock
+    ? draft.wallClock === saved.wallClock &&
+      nextFireAt(draft, now) !== nextFireAt(saved, now)
+    : draft.fireAt === saved.fireAt;
+  return isStale ? {...draft, wallClock: null} : draft;
 }
 
 /** The API's instants are all in UTC, so they sort as text. */

@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import {ApiError, type ErrorCode} from '../contract/errors';
-import {instant} from '../contract/fields';
+import {anyInstant, instant} from '../contract/fields';
 import {
   MAX_ENTRIES_PER_REPLY,
   MAX_WATER_ENTRIES,
@@ -10,16 +10,12 @@ import {
 } from '../contract/water';
 import {checkRoom} from '../refusals';
 
-const entryByAnyClock = waterEntry.extend({
-  loggedAt: z.iso.datetime({offset: true}),
-});
+const entryByAnyClock = waterEntry.extend({loggedAt: anyInstant});
+const withId = z.object({id: z.string()});
 
-export interface SentEntry {
-  /** As the phone wrote it, which is how it looks for it in the receipt. */
-  id: string;
-  /** Null when malformed. */
-  entry: WaterEntry | null;
-}
+/** `id` is as the phone wrote it, which is how it looks for it in the receipt. A malformed one has no `entry`. */
+export type SentEntry =
+  {id: string; entry: WaterEntry} | {id: string | null; entry: null};
 
 /** What the diary already holds, as far as one batch is concerned. */
 export interface Diary {
@@ -31,14 +27,15 @@ export interface Diary {
 }
 
 /** Water from a phone whose clock has reset, say to 1970, counts from when it arrives. */
-export const readEntries = (sent: {id: string}[], now: Date): SentEntry[] =>
+export const readEntries = (sent: unknown[], now: Date): SentEntry[] =>
   sent.map(raw => {
+    const id = withId.safeParse(raw).data?.id ?? null;
     const {data} = entryByAnyClock.safeParse(raw);
-    if (!data) {
-      return {id: raw.id, entry: null};
+    if (!id || !data) {
+      return {id, entry: null};
     }
     const loggedAt = instant.safeParse(data.loggedAt).data ?? now.toISOString();
-    return {id: raw.id, entry: {...data, loggedAt}};
+    return {id, entry: {...data, loggedAt}};
   });
 
 /** Judges each entry alone, and returns those to add with the phone's receipt. */
@@ -68,7 +65,7 @@ export function takeIn(sent: SentEntry[], diary: Diary) {
 
   for (const {id, entry} of sent) {
     const outcome = entry ? take(entry) : 'invalid_request';
-    if (outcome === 'stored') {
+    if (entry && outcome === 'stored') {
       receipt.stored.push(id);
     } else {
       receipt.refused.push({id, code: outcome});

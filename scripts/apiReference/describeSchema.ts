@@ -79,9 +79,6 @@ function writeObject(json: Json): string {
       field.description ? `  // ${field.description}` : '',
     ].join('');
   });
-  if (json.additionalProperties) {
-    fields.push('…');
-  }
   const base = json.base ? `${json.base} & ` : '';
   const line = fields.join(', ');
   return line.length <= ONE_LINE && !/\/\/|\n/.test(line)

@@ -148,7 +148,8 @@ export const PERSONAL_ROUTES: Record<string, Route> = {
     reply: listOf(reminder),
   },
   'PUT /reminders/:id': {
-    about: 'Creates or replaces a reminder. The client makes `id`.',
+    about:
+      'Creates or replaces a reminder. The client makes `id`. A new one that is on must lie ahead. Moving `fireAt` alone clears `wallClock`.',
     body: reminderDraft,
     reply: reminder,
     errors: ['time_has_passed', 'appointment_cancelled', 'record_limit'],

@@ -25,7 +25,7 @@ const INTRODUCTION = `# API
 
 Generated from the schemas in \`domain/contract\` by \`npm run docs:api\`. [operations.md](operations.md) has the limits on size and rate.
 
-Requests and replies are JSON in UTF-8. An \`instant\` is ISO 8601 with an offset, such as \`2027-03-01T09:00:00+08:00\`, and comes back in UTC. A \`date\` is \`YYYY-MM-DD\`. A field marked \`?\`, or shown with a default, may be left out. \`(1..20)\` bounds a number, a list's length or a string's characters.`;
+Requests and replies are JSON in UTF-8. An \`instant\` is ISO 8601 with an offset, such as \`2027-03-01T09:00:00+08:00\` (the seconds are optional), and comes back in UTC. A \`date\` is \`YYYY-MM-DD\`. A field marked \`?\`, or shown with a default, may be left out; an empty query value counts as left out. \`(1..20)\` bounds a number, a list's length or a string's characters.`;
 
 const codeList = (codes: string[]) =>
   codes.map(code => `\`${code}\``).join(', ');

@@ -2,7 +2,7 @@ import pg from 'pg';
 import {ApiError} from '../../domain/contract/errors';
 import {idTaken} from '../../domain/refusals';
 import {inTransaction, type Database, type Queryable} from '../database/pool';
-import {statement} from './statement';
+import {statement} from '../database/statement';
 
 export const accountGone = () =>
   new ApiError('unauthorized', 'The account has been deleted');

@@ -4,8 +4,8 @@ import {DEFAULT_REGION} from '../../domain/regions';
 import {releaseVisits} from '../appointments/release';
 import type {ServerContext} from '../context';
 import type {Queryable} from '../database/pool';
+import {rowStatement, statement} from '../database/statement';
 import {accountGone, inAccount} from './inAccount';
-import {rowStatement, statement} from './statement';
 
 const PROFILE = `id, auth_uid AS "authUid", display_name AS "displayName",
   region_code AS "regionCode", push_enabled AS "pushEnabled", created_at AS "createdAt"`;

@@ -1,5 +1,5 @@
 import type {Appointment} from '../../domain/contract/appointment';
-import {statement} from '../account/statement';
+import {statement} from '../database/statement';
 
 export type AppointmentRow = Omit<Appointment, 'facility' | 'queue'>;
 

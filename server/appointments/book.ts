@@ -6,8 +6,8 @@ import {
 import type {BookingRequest} from '../../domain/contract/appointment';
 import {notFound} from '../../domain/refusals';
 import {inAccount} from '../account/inAccount';
-import {rowStatement, statement} from '../account/statement';
 import type {ServerContext} from '../context';
+import {rowStatement, statement} from '../database/statement';
 import {
   appointmentsFrom,
   selectAppointment,

@@ -1,9 +1,9 @@
 import {checkCancellation} from '../../domain/booking/rules';
 import {notFound} from '../../domain/refusals';
 import {inAccount} from '../account/inAccount';
-import {statement} from '../account/statement';
 import type {ServerContext} from '../context';
 import type {Queryable} from '../database/pool';
+import {statement} from '../database/statement';
 import {selectAppointment, type AppointmentRow} from './appointments';
 
 const lockBooking = statement<[userId: string, id: string]>(

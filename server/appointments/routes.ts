@@ -2,13 +2,9 @@ import {Router} from 'express';
 import {bookingRequest} from '../../domain/contract/appointment';
 import {uuid} from '../../domain/contract/fields';
 import {parseRequest} from '../../domain/contract/parseRequest';
-import {
-  sendWithFacilities,
-  sendWithFacility,
-  addQueues,
-} from '../account/replies';
 import {userIdOf} from '../auth/sessions';
 import type {ServerContext} from '../context';
+import {sendWithFacilities, sendWithFacility, addQueues} from '../http/replies';
 import {selectAppointments} from './appointments';
 import {book} from './book';
 import {cancel} from './release';

@@ -4,6 +4,7 @@ import {ApiError} from '../../domain/contract/errors';
 import {DAY_MS} from '../../domain/taiwanTime';
 import type {ServerContext} from '../context';
 import type {Queryable} from '../database/pool';
+import {statement} from '../database/statement';
 import {sha256} from './sha256';
 
 /** Longer than the 90 days between visits on a chronic prescription. */
@@ -11,6 +12,36 @@ const LIFETIME_MS = 180 * DAY_MS;
 
 type SessionStore = Pick<ServerContext, 'db' | 'now'>;
 type Request = Pick<IncomingMessage, 'headers'>;
+
+const insertSession = statement<
+  [tokenHash: Buffer, userId: string, expiresAt: Date]
+>(
+  'insert-session',
+  'INSERT INTO sessions (token_hash, user_id, expires_at) VALUES ($1, $2, $3)',
+);
+
+const selectSession = statement<
+  [tokenHash: Buffer],
+  {userId: string; expiresAtMs: number}
+>(
+  'select-session',
+  `SELECT user_id AS "userId", date_part('epoch', expires_at) * 1000 AS "expiresAtMs"
+   FROM sessions WHERE token_hash = $1`,
+);
+
+const extendSession = statement<[tokenHash: Buffer, expiresAt: Date]>(
+  'extend-session',
+  'UPDATE sessions SET expires_at = $2 WHERE token_hash = $1',
+);
+
+const deleteSession = statement<
+  [tokenHash: Buffer, now: Date],
+  {userId: string}
+>(
+  'delete-session',
+  `DELETE FROM sessions WHERE token_hash = $1 AND expires_at > $2
+   RETURNING user_id AS "userId"`,
+);
 
 const expiryFrom = (now: Date) => new Date(now.getTime() + LIFETIME_MS);
 
@@ -26,10 +57,7 @@ export async function startSession(
   now: Date,
 ): Promise<string> {
   const token = randomBytes(32).toString('base64url');
-  await client.query(
-    'INSERT INTO sessions (token_hash, user_id, expires_at) VALUES ($1, $2, $3)',
-    [sha256(token), userId, expiryFrom(now)],
-  );
+  await insertSession(client, sha256(token), userId, expiryFrom(now));
   return token;
 }
 
@@ -39,23 +67,13 @@ export async function findSessionOwner(
   token: string,
 ): Promise<string | undefined> {
   const tokenHash = sha256(token);
-  const {
-    rows: [session],
-  } = await db.query<{userId: string; expiresAt: string}>({
-    name: 'find-session',
-    text: `SELECT user_id AS "userId", expires_at AS "expiresAt"
-           FROM sessions WHERE token_hash = $1`,
-    values: [tokenHash],
-  });
-  const timeLeft = session ? Date.parse(session.expiresAt) - +now() : 0;
+  const [session] = await selectSession(db, tokenHash);
+  const timeLeft = session ? session.expiresAtMs - +now() : 0;
   if (timeLeft <= 0) {
     return undefined;
   }
   if (timeLeft < LIFETIME_MS - DAY_MS) {
-    await db.query(
-      'UPDATE sessions SET expires_at = $2 WHERE token_hash = $1',
-      [tokenHash, expiryFrom(now())],
-    );
+    await extendSession(db, tokenHash, expiryFrom(now()));
   }
   return session?.userId;
 }
@@ -73,11 +91,9 @@ export async function userIdOf(
 }
 
 export async function endSession({db, now}: SessionStore, request: Request) {
-  const {rowCount} = await db.query(
-    'DELETE FROM sessions WHERE token_hash = $1 AND expires_at > $2',
-    [sha256(bearerTokenOf(request) ?? ''), now()],
-  );
-  if (rowCount === 0) {
+  const tokenHash = sha256(bearerTokenOf(request) ?? '');
+  const [ended] = await deleteSession(db, tokenHash, now());
+  if (!ended) {
     throw unauthorized();
   }
 }

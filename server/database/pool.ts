@@ -1,3 +1,4 @@
+import {userInfo} from 'node:os';
 import pg from 'pg';
 import {isDatabaseAway} from './isDatabaseAway';
 
@@ -14,6 +15,10 @@ types.setTypeParser(DATE, value => value);
 types.setTypeParser(TIMESTAMPTZ, value => parseInstant(value).toISOString());
 
 export function openDatabase(url: string, options?: pg.PoolConfig): Database {
+  // `pg` goes by $USER, which services and containers leave unset; psql asks the system.
+  if (!new pg.Client(url).user) {
+    pg.defaults.user = userInfo().username;
+  }
   const pool = new pg.Pool({
     connectionString: url,
     connectionTimeoutMillis: 5000,

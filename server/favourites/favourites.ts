@@ -6,9 +6,9 @@ import {
 } from '../../domain/favourites';
 import {notFound} from '../../domain/refusals';
 import {inAccount} from '../account/inAccount';
-import {isoInstant, rowStatement, statement} from '../account/statement';
 import type {ServerContext} from '../context';
 import type {Database} from '../database/pool';
+import {isoInstant, rowStatement, statement} from '../database/statement';
 
 type Key = [userId: string, facilityId: string];
 

@@ -2,9 +2,9 @@ import {Router} from 'express';
 import {pinsRequest} from '../../domain/contract/favourite';
 import {facilityId} from '../../domain/contract/fields';
 import {parseRequest} from '../../domain/contract/parseRequest';
-import {addQueues, sendWithFacilities} from '../account/replies';
 import {userIdOf} from '../auth/sessions';
 import type {ServerContext} from '../context';
+import {addQueues, sendWithFacilities} from '../http/replies';
 import {
   addFavourite,
   removeFavourite,

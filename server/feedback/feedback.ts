@@ -4,9 +4,9 @@ import {
 } from '../../domain/contract/feedback';
 import {checkRoom} from '../../domain/refusals';
 import {inAccount} from '../account/inAccount';
-import {rowStatement, statement} from '../account/statement';
 import {sha256} from '../auth/sha256';
 import type {ServerContext} from '../context';
+import {rowStatement, statement} from '../database/statement';
 
 const countOthers = rowStatement<
   [userId: string, fingerprint: Buffer | null],

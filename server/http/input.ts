@@ -55,8 +55,10 @@ export const readBody: RequestHandler = (request, response, next) => {
   });
 };
 
-/** Throws URIError on a bad escape, which `parse` alone would turn into other text. */
+/** An empty value counts as absent. Throws URIError on a bad escape, which `parse` alone would turn into other text. */
 export function parseQuery(query: string | null) {
   decodeURIComponent(query ?? '');
-  return parse(query ?? '');
+  return Object.fromEntries(
+    Object.entries(parse(query ?? '')).filter(([, value]) => value !== ''),
+  );
 }

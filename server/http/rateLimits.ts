@@ -4,6 +4,7 @@ import {
   rateLimit,
   type AugmentedRequest,
 } from 'express-rate-limit';
+import {LRUCache} from 'lru-cache';
 import {ApiError} from '../../domain/contract/errors';
 import {MINUTE_MS} from '../../domain/taiwanTime';
 import {bearerTokenOf, findSessionOwner} from '../auth/sessions';
@@ -11,7 +12,8 @@ import type {ServerContext} from '../context';
 
 /** Feedback is the one thing that a guest can store. */
 const FEEDBACK_SHARE = 1 / 100;
-const REMEMBER_OWNERS_MS = 10 * MINUTE_MS;
+const TOKENS_REMEMBERED = 100_000;
+const CHECK_AGAIN_MS = 10 * MINUTE_MS;
 
 /** A dual-stack socket spells IPv4 as IPv6, which is slow to parse. */
 const addressOf = ({ip = ''}: Request) =>
@@ -44,34 +46,39 @@ const perMinute = (limit: number, keyGenerator: (request: Request) => string) =>
 export function createRateLimits(context: ServerContext) {
   const limit = context.settings.RATE_LIMIT_PER_MINUTE;
   // For counting only: each personal route checks the session itself.
-  const owners = new Map<string | undefined, string>();
-  let forgetAt = 0;
+  const owners = new LRUCache<string, string>({
+    max: TOKENS_REMEMBERED,
+    ttl: CHECK_AGAIN_MS,
+    ttlResolution: 0,
+    allowStale: true,
+    noDeleteOnStaleGet: true,
+    perf: {now: () => context.now().getTime()},
+  });
 
   const clientOf = (request: Request) =>
-    owners.get(bearerTokenOf(request)) ?? addressOf(request);
+    owners.get(bearerTokenOf(request) ?? '') ?? addressOf(request);
   const limitRequests = perMinute(limit, clientOf);
   const limitLookUps = perMinute(limit, addressOf);
 
   const everyRequest: RequestHandler = (request, response, next) => {
-    if (Date.now() > forgetAt) {
-      owners.clear();
-      forgetAt = Date.now() + REMEMBER_OWNERS_MS;
-    }
     const token = bearerTokenOf(request);
     if (!token || owners.has(token)) {
       return limitRequests(request, response, next);
     }
-    return limitLookUps(request, response, async (refusal?: unknown) => {
+    const lastOwner = owners.get(token);
+    const lookUp = async (refusal?: unknown) => {
       if (refusal) {
         return next(refusal);
       }
       // While the database is away, routes that do without it still answer.
-      const owner = await findSessionOwner(context, token).catch(() => null);
-      if (owner) {
-        owners.set(token, owner);
-      }
+      const owner = await findSessionOwner(context, token).catch(
+        () => lastOwner,
+      );
+      // Without an owner, this forgets the token.
+      owners.set(token, owner);
       return limitRequests(request, response, next);
-    });
+    };
+    return lastOwner ? lookUp() : limitLookUps(request, response, lookUp);
   };
 
   return {everyRequest, feedback: perMinute(limit * FEEDBACK_SHARE, clientOf)};

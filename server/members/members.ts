@@ -8,10 +8,10 @@ import {
 } from '../../domain/members';
 import {notFound} from '../../domain/refusals';
 import {inAccount} from '../account/inAccount';
-import {rowStatement, statement} from '../account/statement';
 import {releaseVisits} from '../appointments/release';
 import type {ServerContext} from '../context';
 import type {Database} from '../database/pool';
+import {rowStatement, statement} from '../database/statement';
 
 const MEMBER = `id, owner_id AS "ownerId", name, weight_kg AS "weightKg",
   goal_ml AS "goalMl", is_self AS "isSelf"`;

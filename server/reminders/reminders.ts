@@ -1,10 +1,14 @@
 import type {Reminder, ReminderDraft} from '../../domain/contract/reminder';
 import {notFound} from '../../domain/refusals';
-import {checkReminder, type ReminderFacts} from '../../domain/reminders/rules';
+import {
+  checkReminder,
+  withoutStaleWallClock,
+  type ReminderFacts,
+} from '../../domain/reminders/rules';
 import {inAccount} from '../account/inAccount';
-import {isoInstant, rowStatement, statement} from '../account/statement';
 import type {ServerContext} from '../context';
 import type {Database} from '../database/pool';
+import {isoInstant, rowStatement, statement} from '../database/statement';
 
 export type ReminderRow = Omit<Reminder, 'facility'>;
 type Key = [userId: string, id: string];
@@ -25,7 +29,8 @@ const selectFacts = rowStatement<
 >(
   'select-reminder-facts',
   `SELECT
-     (SELECT json_build_object('fireAt', fire_at, 'repeatDays', repeat_days, 'active', active)
+     (SELECT json_build_object('fireAt', ${isoInstant('fire_at')},
+        'repeatDays', repeat_days, 'wallClock', wall_clock, 'active', active)
       FROM reminders WHERE user_id = $1 AND id = $2) AS saved,
      (SELECT count(*)::integer FROM reminders WHERE user_id = $1) AS "reminderCount",
      EXISTS (SELECT FROM facilities WHERE id = $3) AS "facilityExists",
@@ -71,7 +76,12 @@ export const saveReminder = (
       appointmentId,
     );
     checkReminder(draft, facts, now());
-    const [saved] = await upsertReminder(client, userId, id, draft);
+    const [saved] = await upsertReminder(
+      client,
+      userId,
+      id,
+      withoutStaleWallClock(draft, facts, now()),
+    );
     if (!saved) {
       throw notFound('reminder');
     }

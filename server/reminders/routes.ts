@@ -3,9 +3,9 @@ import {uuid} from '../../domain/contract/fields';
 import {parseRequest} from '../../domain/contract/parseRequest';
 import {reminderDraft} from '../../domain/contract/reminder';
 import {nextFireAt, soonestFirst} from '../../domain/reminders/rules';
-import {sendWithFacilities, sendWithFacility} from '../account/replies';
 import {userIdOf} from '../auth/sessions';
 import type {ServerContext} from '../context';
+import {sendWithFacilities, sendWithFacility} from '../http/replies';
 import {
   deleteReminder,
   saveReminder,

@@ -12,8 +12,8 @@ import {
   type SentEntry,
 } from '../../domain/water/intake';
 import {inAccount} from '../account/inAccount';
-import {rowStatement, statement} from '../account/statement';
 import type {Database} from '../database/pool';
+import {rowStatement, statement} from '../database/statement';
 import {listMembers} from '../members/members';
 
 // The inner limit stops the scan, so that too wide a range is refused before any sorting of it.

@@ -94,4 +94,42 @@ export function remindersContract(world) {
     expect(await backend.reminders()).toMatchObject([oneOff, next]);
     expect(await save(series)).toMatchObject(next);
   });
+
+  test('a new series must start ahead, unless it is off', async () => {
+    const {save} = await oneReminder();
+    const past = {repeatDays: 1, fireAt: inHours(-1)};
+    expect(await outcome(save(past))).toBe('422 time_has_passed');
+    expect(await outcome(save({...past, active: false}))).toBe('ok');
+    expect(await save(past)).toMatchObject({fireAt: inHours(23)});
+  });
+
+  const DAILY = {repeatDays: 1, wallClock: '2027-03-14T12:30'};
+  const inDays = (days, hours = 0) => inHours(5 + days * 24 + hours);
+
+  test.each([
+    ['its listed turn', {fireAt: inDays(21)}, DAILY.wallClock],
+    ['an earlier turn', {fireAt: inDays(2), active: false}, DAILY.wallClock],
+    [
+      'a new repeat, set abroad',
+      {fireAt: inDays(0, 7), repeatDays: 2},
+      DAILY.wallClock,
+    ],
+    [
+      'a new wall clock',
+      {fireAt: inDays(21, 6), wallClock: '2027-04-04T12:30'},
+      '2027-04-04T12:30',
+    ],
+    ['another hour', {fireAt: inDays(21, 2)}, null],
+    ['a later day', {fireAt: inDays(25)}, null],
+  ])(
+    'a series saved again with %s, %j, has the wall clock %s',
+    async (_, change, wallClock) => {
+      const {save} = await oneReminder();
+      await save(DAILY);
+      world.setClock(inDays(20));
+      const saved = await save({...DAILY, ...change});
+      expect(saved.wallClock).toBe(wallClock);
+      expect(await save({...DAILY, ...change})).toEqual(saved);
+    },
+  );
 }

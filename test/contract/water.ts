@@ -50,15 +50,23 @@ export function waterContract(world) {
       {loggedAt: '2027-02-30T00:00:00Z'},
       {memberId: null},
       {id: 'x\0'},
+      {id: null},
     ].map(fault => aGlass(self.id, fault));
 
     expect(
-      await backend.sendWaterEntries([stray, ...malformed, ...good]),
+      await backend.sendWaterEntries([
+        stray,
+        ...malformed,
+        null,
+        {id: 7},
+        ...good,
+      ]),
     ).toEqual({
       stored: good.map(({id}) => id),
       refused: [
         {id: stray.id, code: 'not_found'},
         ...malformed.map(({id}) => ({id, code: 'invalid_request'})),
+        ...times(2, () => ({id: null, code: 'invalid_request'})),
       ],
     });
     expect(await backend.waterEntries({})).toHaveLength(2);

@@ -1,4 +1,5 @@
 import {randomBytes} from 'node:crypto';
+import {HOUR_MS} from '../../../domain/taiwanTime';
 import {call, refusal} from '../../support/call';
 import {startTestServer} from '../../support/server';
 
@@ -48,8 +49,10 @@ describe('with no proxy', () => {
 
 describe('behind one proxy', () => {
   let server;
+  let time = Date.now();
   beforeAll(async () => {
     server = await startTestServer({
+      now: () => new Date(time),
       settings: {RATE_LIMIT_PER_MINUTE: '5', TRUST_PROXY: '1'},
     });
   });
@@ -94,5 +97,24 @@ describe('behind one proxy', () => {
         token: phones[i % 2].token,
       })),
     ).toEqual(FIVE_THEN_REFUSED);
+  });
+
+  test("neighbours' made-up tokens never lock out a known phone, and one that signed out is forgotten", async () => {
+    const carrier = from('198.51.100.6');
+    const phones = [await server.signIn(), await server.signIn()];
+    const statuses = () =>
+      Promise.all(
+        phones.map(
+          async ({token}) =>
+            (await call(server, 'GET /regions', {...carrier, token})).status,
+        ),
+      );
+    expect(await statuses()).toEqual([200, 200]);
+    await call(server, 'DELETE /auth/session', {token: phones[1].token});
+
+    time += HOUR_MS;
+    await sixStatuses(server, () => ({...carrier, token: madeUpToken()}));
+    await sixStatuses(server, () => carrier);
+    expect(await statuses()).toEqual([200, 429]);
   });
 });

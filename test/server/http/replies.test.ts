@@ -120,3 +120,25 @@ describe('a body', () => {
     }
   });
 });
+
+test('an empty query value counts as absent', async () => {
+  const {body} = await call(
+    server,
+    'GET /facilities?q=&type=&openNow&page=&lat=&lng=',
+  );
+  expect(body).toMatchObject({page: 1, items: [{id: server.facilities[0].id}]});
+});
+
+test('an instant needs no seconds', async () => {
+  const [{id}] = (await call(server, 'GET /members', {token})).body.items;
+  const entries = [
+    {id, memberId: id, ml: 250, loggedAt: '2027-03-01T08:00+08:00'},
+  ];
+  await call(server, 'POST /water-entries', {token, json: {entries}});
+  const {body} = await call(
+    server,
+    'GET /water-entries?from=2027-03-01T00:00Z',
+    {token},
+  );
+  expect(body.items).toMatchObject([{loggedAt: '2027-03-01T00:00:00.000Z'}]);
+});

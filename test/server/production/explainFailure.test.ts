@@ -1,7 +1,9 @@
 import {once} from 'node:events';
 import {readFileSync} from 'node:fs';
 import {createServer} from 'node:net';
+import {userInfo} from 'node:os';
 import {parse} from 'dotenv';
+import pg from 'pg';
 import {siblingDatabaseUrl} from '../../../dev/localDatabase';
 import {createScratchDatabase} from '../../../dev/scratchDatabase';
 import {explainFailure} from '../../../server/commands/explainFailure';
@@ -216,4 +218,13 @@ test('.env.example lists every setting with its default', () => {
 test('a bug is not explained away', () => {
   expect(explainFailure(new TypeError('x is not a function'))).toBeNull();
   expect(explainFailure(undefined)).toBeNull();
+});
+
+test("with no user in the address, PGUSER or USER, the role is the system's user", () => {
+  const url = 'postgresql:///zhenhao';
+  jest.replaceProperty(process, 'env', {});
+  jest.replaceProperty(pg.defaults, 'user', undefined);
+  const {user} = new pg.Client(openDatabase(url).options);
+  jest.restoreAllMocks();
+  expect(user).toBe(userInfo().username);
 });

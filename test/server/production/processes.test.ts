@@ -72,9 +72,19 @@ test('serves guests with every provider off, and holds nothing from dev or test'
   expect((await call(server, 'GET /facilities')).body.items).toHaveLength(1);
   expect((await call(server, 'POST /dev/id-token')).status).toBe(404);
 
+  expect(server.output).not.toMatch(/made-up/);
+
   const {sources} = JSON.parse(readFileSync(`${build.file}.map`, 'utf8'));
   const folders = new Set(sources.map(source => source.split('/')[1]));
   expect(folders).toEqual(new Set(['domain', 'server']));
+});
+
+test('warns once of made-up places, and serves all the same', async () => {
+  await insertFacility(database.db, {source: 'simulator'});
+  const server = await start();
+  await rowsOf(`DELETE FROM facilities WHERE source = 'simulator'`);
+  expect(server.output.match(/"level":40.*made-up places/g)).toHaveLength(1);
+  expect((await call(server, 'GET /health')).status).toBe(200);
 });
 
 test('refuses to start without the latest migration, in one line', async () => {

@@ -5,6 +5,7 @@ import {
   checkReminder,
   nextFireAt,
   soonestFirst,
+  withoutStaleWallClock,
 } from '../../../domain/reminders/rules';
 
 export function reminderCalls(store) {
@@ -36,7 +37,11 @@ export function reminderCalls(store) {
       };
       checkReminder(draft, facts, store.now());
       checkNotSomeoneElses(account, id);
-      account.reminders.set(id, {...draft, id, userId: account.profile.id});
+      account.reminders.set(id, {
+        ...withoutStaleWallClock(draft, facts, store.now()),
+        id,
+        userId: account.profile.id,
+      });
       return present(account.reminders.get(id));
     },
 

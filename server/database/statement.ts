@@ -1,5 +1,5 @@
 import type {QueryResultRow} from 'pg';
-import type {Queryable} from '../database/pool';
+import type {Queryable} from './pool';
 
 /** A query that each connection plans once. Its name must be unique in the server. */
 export const statement =
