@@ -17,3 +17,12 @@ export function distanceKm(from: Position, to: Position): number {
 }
 
 export const formatDistance = (km: number) => `${km.toFixed(1)} km`;
+
+/** "0.3 km", or null when either end is unknown. */
+export const distanceText = (
+  from: Position | null,
+  {lat, lng}: {lat: number | null; lng: number | null},
+) =>
+  from && lat !== null && lng !== null
+    ? formatDistance(distanceKm(from, {lat, lng}))
+    : null;

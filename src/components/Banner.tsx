@@ -1,4 +1,5 @@
 import {View} from 'react-native';
+import {useAnnounce} from '../shared/hooks/useAnnounce';
 import {TONES, type Tone} from '../styles/colors';
 import {RADIUS, themedStyles, useTheme} from '../styles/theme';
 import {AppText} from './AppText';
@@ -18,6 +19,7 @@ interface Props {
 export function Banner({icon, tone = 'amber', title, message, action}: Props) {
   const {colors, largeType} = useTheme();
   const styles = useStyles();
+  useAnnounce(title ?? message);
   const {ink, ground} = TONES[tone];
   const button = action && (
     <TextButton
@@ -29,7 +31,7 @@ export function Banner({icon, tone = 'amber', title, message, action}: Props) {
   return (
     <View
       role="alert"
-      aria-live="polite"
+
       style={[styles.banner, {backgroundColor: colors[ground]}]}>
       {!largeType && <Icon icon={icon} size={20} color={ink} />}
       <View style={styles.words}>

@@ -1,9 +1,10 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import {useState, type Ref} from 'react';
+import {useRef, useState, type Ref} from 'react';
 import {TextInput, View, type TextInputProps} from 'react-native';
 import {RADIUS, themedStyles, useTheme} from '../styles/theme';
 import {textStyle} from '../styles/typography';
 import {AppText} from './AppText';
+import {Fault} from './Fault';
 import {Icon, type IconShape} from './Icon';
 import {Touchable} from './Touchable';
 
@@ -16,14 +17,29 @@ export interface InputProps extends Omit<
 }
 
 /** The bare input. `defaultValue` is read once; give it a new `key` to put other text in. */
-export function Input({defaultValue, style, ...props}: InputProps) {
-  const {colors, dark} = useTheme();
+export function Input({
+  defaultValue,
+  onChangeText,
+  style,
+  ...props
+}: InputProps) {
+  const theme = useTheme();
+  const {colors, dark} = theme;
   const styles = useStyles();
-  const [initialText] = useState(defaultValue);
+  const typed = useRef(defaultValue);
+  const [start, setStart] = useState({theme, text: defaultValue});
+  if (start.theme !== theme) {
+    // A phone puts the default text back whenever its colour or size changes.
+    setStart({theme, text: typed.current});
+  }
   return (
     <TextInput
       allowFontScaling={false}
-      defaultValue={initialText}
+      defaultValue={start.text}
+      onChangeText={text => {
+        typed.current = text;
+        onChangeText?.(text);
+      }}
       placeholderTextColor={colors.quiet}
       selectionColor={colors.accent}
       keyboardAppearance={dark ? 'dark' : 'light'}
@@ -64,9 +80,7 @@ export function TextField({label, hint, error, unit, ...props}: Props) {
         {unit !== undefined && <AppText color="quiet">{unit}</AppText>}
       </View>
       {error !== undefined ? (
-        <AppText role="alert" aria-live="polite" variant="note" color="danger">
-          {error}
-        </AppText>
+        <Fault>{error}</Fault>
       ) : (
         hint !== undefined && (
           <AppText variant="note" color="quiet">

@@ -12,10 +12,10 @@ const service = 'tw.zhenhao.app.session';
 export const tokenStore: TokenStore = {
   async read() {
     const entry = await getGenericPassword({service});
-    return entry ? entry.password : null;
+    return entry ? {token: entry.password, userId: entry.username} : null;
   },
-  async write(token) {
-    const stored = await setGenericPassword('session', token, {
+  async write({token, userId}) {
+    const stored = await setGenericPassword(userId, token, {
       service,
       accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
       storage: STORAGE_TYPE.AES_GCM_NO_AUTH,

@@ -13,11 +13,19 @@ export type HttpOptions = Pick<CreateAxiosDefaults, 'baseURL' | 'adapter'>;
 
 type ErrorReply = {error?: {code: ErrorCode; message: string}} | undefined;
 
-function translate({code, response}: AxiosError<ErrorReply>) {
+const sentAt = new WeakMap<object, number>();
+
+/** Android reports its time-out as a plain network error, so the clock has to tell. */
+const timedOut = ({config}: AxiosError) =>
+  config?.timeout &&
+  Date.now() - (sentAt.get(config) ?? Infinity) >= config.timeout;
+
+function translate(error: AxiosError<ErrorReply>) {
+  const {code, response} = error;
   // A success that is not JSON comes from a Wi-Fi portal, not from our server.
   if (!response || response.status < 400) {
     return new NoReplyError(
-      code === AxiosError.ETIMEDOUT ? 'timeout' : 'offline',
+      code === AxiosError.ETIMEDOUT || timedOut(error) ? 'timeout' : 'offline',
     );
   }
   const refusal = response.data?.error;
@@ -37,6 +45,10 @@ export function createHttpClient(
     responseType: 'json',
     transitional: {silentJSONParsing: false, clarifyTimeoutError: true},
     headers: credentials ? {Authorization: `Bearer ${credentials.token}`} : {},
+  });
+  client.interceptors.request.use(config => {
+    sentAt.set(config, Date.now());
+    return config;
   });
   client.interceptors.response.use(null, (error: unknown) => {
     if (axios.isCancel(error) || !axios.isAxiosError<ErrorReply>(error)) {

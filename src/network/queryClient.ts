@@ -6,6 +6,9 @@ export const SAVED_ON_DEVICE = {meta: {savedOnDevice: true}, gcTime: Infinity};
 /** Every key of a person's own data starts with this, so that signing out removes them all. */
 export const PERSONAL = 'personal';
 
+/** The clinics last shown on Home hint at where the person was, so they go too. */
+export const NEARBY = 'nearby';
+
 export const createQueryClient = () =>
   new QueryClient({
     defaultOptions: {

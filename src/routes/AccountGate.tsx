@@ -1,8 +1,8 @@
-import {useNavigation, type Route} from '@react-navigation/native';
-import {useEffect, type ReactElement} from 'react';
+import type {Route} from '@react-navigation/native';
+import type {ReactElement} from 'react';
 import {SignInScreen} from '../screens/SignIn/SignInScreen';
 import {useSession} from '../shared/session/useSession';
-import {isPersonalRoute, ROUTES} from './names';
+import {isPersonalRoute} from './names';
 
 interface Props {
   route: Route<string>;
@@ -17,16 +17,4 @@ export function AccountGate({route, children}: Props) {
   ) : (
     children
   );
-}
-
-export function useSignInOnExpiry() {
-  const {expired} = useSession();
-  const navigation = useNavigation();
-  useEffect(() => {
-    const top = navigation.getState()?.routes.at(-1);
-    // The gate already covers a personal screen.
-    if (expired && top && !isPersonalRoute(top.name)) {
-      navigation.navigate(ROUTES.SignIn);
-    }
-  }, [expired, navigation]);
 }

@@ -3,11 +3,11 @@ import {useAppointmentPolling} from '../network/appointments/useAppointmentPolli
 import {useReminderUpkeep} from '../network/reminders/useReminderUpkeep';
 import {useWaterSync} from '../network/water/useWaterSync';
 import {usePhoneBookUpkeep} from '../network/phoneBook/usePhoneBookUpkeep';
-import {useSignInOnExpiry} from './AccountGate';
+import {useSessionExpiry} from './useSessionExpiry';
 
 /** What goes on whichever screen is open. It sits with the tabs, which are always at the foot of the stack. */
 export function BackgroundWork() {
-  useSignInOnExpiry();
+  useSessionExpiry();
   useProfileSync();
   useWaterSync();
   useAppointmentPolling();

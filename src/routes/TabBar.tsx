@@ -8,7 +8,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText} from '../components/AppText';
 import {Icon, type IconShape} from '../components/Icon';
-import {Touchable} from '../components/Touchable';
+import {TAB_ROLE, Touchable} from '../components/Touchable';
 import {useLanguage} from '../language/LanguageProvider';
 import {themedStyles, TOUCH} from '../styles/theme';
 import type {TabParams} from './names';
@@ -46,7 +46,7 @@ export function TabBar({state, navigation, insets}: BottomTabBarProps) {
         return (
           <Touchable
             key={route.key}
-            role="tab"
+            role={TAB_ROLE}
             aria-selected={selected}
             style={styles.tab}
             onPress={open}>

@@ -1,8 +1,8 @@
-import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {act, screen, waitFor} from '@testing-library/react-native';
+import * as appText from '../../src/components/AppText';
 import {createMemoryBackend} from '../support/memoryBackend';
-import {memoryPhone, renderApp} from '../support/renderApp';
+import {memoryPhone, press, renderApp} from '../support/renderApp';
 
-const press = async text => fireEvent.press(await screen.findByText(text));
 const waterShown = ml => screen.findByText(`${ml} / 2000 ml`);
 const savedText = phone => [...phone.rows.values()].join();
 
@@ -34,7 +34,37 @@ function restart(phone, meanwhile = () => {}) {
 test('the token is in the token store and nowhere else', async () => {
   const {phone} = await phoneInUse();
   expect(savedText(phone)).toContain('first-person');
-  expect(savedText(phone)).not.toContain(await phone.tokenStore.read());
+  expect(savedText(phone)).not.toContain((await phone.tokenStore.read()).token);
+});
+
+test('adding water renders only its card and the toast', async () => {
+  // A tick of the clock would render every opening status.
+  const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.now());
+  const rendered = jest.spyOn(appText, 'AppText');
+  const {phone} = await phoneInUse();
+  await screen.findByText('No upcoming appointments');
+  await screen.findByText('No featured favourites');
+  rendered.mockClear();
+
+  await press('+250');
+  await waterShown(500);
+  await waitFor(() =>
+    expect(phone.rows.get('state:waterQueue')).not.toContain('loggedAt'),
+  );
+  const texts = rendered.mock.calls.map(([{children}]) => [children].flat()[0]);
+  expect(new Set(texts)).toEqual(
+    new Set([
+      'Water today · 25%',
+      500,
+      '/\u00a02000\u00a0ml',
+      '+250',
+      'Added 250 ml',
+      'Undo',
+    ]),
+  );
+  clock.mockRestore();
+  screen.unmount();
+  rendered.mockRestore();
 });
 
 test('a reinstall starts as a guest, though the keychain outlived it', async () => {
@@ -68,6 +98,40 @@ test("unsent water waits for its owner through an expired session and someone el
   await waterShown(500);
   expect(await amountsOf(server, 'first-person')).toEqual([250, 250]);
   expect(await amountsOf(server, 'second-person')).toEqual([]);
+});
+
+test("someone else's token beside the saved profile sends none of that profile's water", async () => {
+  const {server, phone} = await phoneInUse();
+  await act(async () => phone.device.online.set(false));
+  await press('+250');
+  await waitFor(() =>
+    expect(phone.rows.get('state:waterQueue')).toContain('loggedAt'),
+  );
+
+  const {token, profile} = await server.signIn('second-person');
+  await phone.tokenStore.write({token, userId: profile.id});
+  restart(phone, () => phone.device.online.set(true));
+  await press('Me');
+  expect(await screen.findByText('Sign out')).toBeOnTheScreen();
+  await press('Sign in');
+  await press('Continue with Google');
+  await waterShown(500);
+});
+
+test('a deletion whose reply was lost is finished once the token is refused', async () => {
+  const {server, phone} = await phoneInUse();
+  await press('Me');
+  await press('Account and settings');
+  await act(async () => phone.device.online.set(false));
+  await press('Delete account');
+  await press('Delete for good');
+  await screen.findByText('You are offline');
+  await (await server.signIn('first-person')).backend.deleteAccount();
+
+  await act(async () => phone.device.online.set(true));
+  await screen.findByText('Your account is deleted');
+  await waitFor(() => expect(phone.push.unregister).toHaveBeenCalled());
+  await waitFor(() => expect(savedText(phone)).not.toContain('first-person'));
 });
 
 test('a glass given up on at Sign-in is not logged at a later one', async () => {

@@ -4,14 +4,8 @@ import {AppState} from 'react-native';
 import {createMemoryPush} from '../../dev/memoryPush';
 import {DAY_MS, HOUR_MS} from '../../domain/taiwanTime';
 import {createMemoryBackend} from '../support/memoryBackend';
-import {memoryPhone, renderApp} from '../support/renderApp';
+import {memoryPhone, press, renderApp} from '../support/renderApp';
 
-const press = async text => {
-  const matches = await screen.findAllByText(text);
-  await act(async () => {
-    fireEvent.press(matches.at(-1));
-  });
-};
 const inDays = days =>
   new Date(
     Math.floor(Date.now() / HOUR_MS) * HOUR_MS + days * DAY_MS,

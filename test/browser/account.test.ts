@@ -24,6 +24,8 @@ test("a guest's star is carried out after sign-in, and the next person sees none
   } = await world.db.query('SELECT id FROM users');
   await expect(deviceHolds(phone, user.id)).toBecome(true);
 
+  await phone.role('tab', 'Phone book').click();
+  await phone.role('searchbox').fill('身心科');
   await phone.role('tab', 'Me', {exact: true}).click();
   await phone.button('Sign out').click();
   await phone.role('dialog').getByRole('button', {name: 'Sign out'}).click();
@@ -32,6 +34,8 @@ test("a guest's star is carried out after sign-in, and the next person sees none
     async () => (await world.db.query('SELECT FROM sessions')).rowCount,
   ).toBecome(0);
 
+  await phone.role('tab', 'Phone book').click();
+  expect(await phone.role('searchbox').inputValue()).toBe('');
   await phone.role('tab', 'Home').click();
   await phone.button('Add 250 ml').click();
   await signInAsNew(phone);

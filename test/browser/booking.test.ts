@@ -71,7 +71,11 @@ test('acceptance 6: a visit four days ahead is under Appointments and not on Hom
 });
 
 test('acceptance 7: a slot taken meanwhile says "Slot just filled", and the list refreshes', async () => {
-  const clinic = await clinicWith(['08', '10:00', 1], ['08', '11:00', 1]);
+  const clinic = await clinicWith(
+    ['08', '10:00', 1],
+    ['08', '11:00', 1],
+    ['08', '12:00', 1],
+  );
   const account = await world.signIn();
   const phone = await world.open(`/places/${clinic.id}/book`, {
     account,
@@ -87,7 +91,7 @@ test('acceptance 7: a slot taken meanwhile says "Slot just filled", and the list
   await expect(phone.text('Slot just filled')).toBeShown();
   await expect(phone.role('radio', '10:00 Full', {disabled: true})).toBeShown();
 
-  // The next try takes the last place, but its reply is lost.
+  // The next try arrives but its reply is lost, so the person picks yet another time.
   await phone.page.route('**/api/appointments', async route => {
     await route.fetch();
     await route.abort();
@@ -96,9 +100,11 @@ test('acceptance 7: a slot taken meanwhile says "Slot just filled", and the list
   await phone.button('Confirm booking').click();
   await expect(phone.text('You are offline')).toBeShown();
   await phone.page.unrouteAll({behavior: 'wait'});
+  await phone.role('radio', '12:00').click();
   await phone.button('Confirm booking').click();
   await expect(phone.text('Sent. Waiting for the clinic')).toBeShown();
 
+  await expect(phone.text('11:00 Taiwan time')).toBeShown();
   const appointments = await account.backend.appointments();
   expect(appointments).toHaveLength(1);
   await world.staff.answer(appointments[0].id, 'rejected');

@@ -26,7 +26,7 @@ test('the phone entry opens on Home in the phone’s language, and asks only the
   const screen = render(createElement(getRoot()));
 
   expect(name).toBe('Zhenhao');
-  await screen.findByRole('tab', {name: '首頁', selected: true});
+  await screen.findByRole('button', {name: '首頁', selected: true});
   await waitFor(() => expect(unanswered).toHaveBeenCalled());
   const servers = unanswered.mock.calls.map(([request]) => request.baseURL);
   expect(new Set(servers)).toEqual(new Set([API_URL]));

@@ -30,11 +30,12 @@ describe('storage', () => {
 });
 
 describe('the token', () => {
+  const SESSION = {token: 'secret', userId: 'owner'};
   let native, tokenStore;
 
   beforeEach(async () => {
     ({native, tokenStore} = start());
-    await tokenStore.write('secret');
+    await tokenStore.write(SESSION);
   });
 
   test('is only in the keychain, out of backups and behind no prompt', async () => {
@@ -54,7 +55,7 @@ describe('the token', () => {
   test('survives a restart', async () => {
     const {RNKeychainManager} = native;
     const restarted = start({RNKeychainManager});
-    expect(await restarted.tokenStore.read()).toBe('secret');
+    expect(await restarted.tokenStore.read()).toEqual(SESSION);
   });
 
   test('is gone once cleared', async () => {
@@ -68,13 +69,13 @@ describe('the token', () => {
       nativeError('E_STORAGE_ACCESS_ERROR'),
     );
     await expect(tokenStore.read()).rejects.toThrow('Native failure');
-    expect(await tokenStore.read()).toBe('secret');
+    expect(await tokenStore.read()).toEqual(SESSION);
   });
 
   test('is not taken as stored when the keychain declines', async () => {
     native.RNKeychainManager.setGenericPasswordForOptions.mockResolvedValue(
       false,
     );
-    await expect(tokenStore.write('other')).rejects.toThrow('did not store');
+    await expect(tokenStore.write(SESSION)).rejects.toThrow('did not store');
   });
 });

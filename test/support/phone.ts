@@ -48,7 +48,10 @@ export async function openPhone(
       'dev:phone': JSON.stringify(settings),
       'state:preferences': stateRow({region}),
       ...(account && {
-        'dev:keychain': account.token,
+        'dev:keychain': JSON.stringify({
+          token: account.token,
+          userId: profile.id,
+        }),
         'state:account': stateRow({profile}),
       }),
       ...storage,

@@ -1,10 +1,8 @@
 import '@shopify/flash-list/jestSetup';
-import {notifyManager, timeoutManager} from '@tanstack/react-query';
-import {act, configure} from '@testing-library/react-native';
+import {timeoutManager} from '@tanstack/react-query';
+import {configure} from '@testing-library/react-native';
 
 configure({asyncUtilTimeout: 20000});
-
-notifyManager.setNotifyFunction(notify => act(notify));
 
 // The cache's five-minute timers would keep Jest alive.
 timeoutManager.setTimeoutProvider({

@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import type {queueProgress} from '../../../domain/booking/visits';
+import {useAnnounce} from '../../shared/hooks/useAnnounce';
 import {AppText} from '../AppText';
 import {Figures} from './Figures';
 
@@ -9,6 +10,10 @@ export function QueueProgress({
   toGo,
 }: NonNullable<ReturnType<typeof queueProgress>>) {
   const {t} = useTranslation();
+  const advice = toGo
+    ? undefined
+    : t(`appointments.queue.${toGo === 0 ? 'yourTurn' : 'passed'}`);
+  useAnnounce(advice);
   return (
     <>
       <Figures
@@ -18,17 +23,9 @@ export function QueueProgress({
           ...(toGo ? [{label: t('appointments.queue.toGo'), value: toGo}] : []),
         ]}
       />
-      {!toGo && (
-        <AppText
-          aria-live="polite"
-          variant={toGo === 0 ? 'title' : 'label'}
-          color="brand"
-          centred>
-          {t(
-            toGo === 0
-              ? 'appointments.queue.yourTurn'
-              : 'appointments.queue.passed',
-          )}
+      {advice !== undefined && (
+        <AppText variant={toGo === 0 ? 'title' : 'label'} color="brand" centred>
+          {advice}
         </AppText>
       )}
     </>

@@ -2,7 +2,7 @@ export const account = {
   title: ['帳號與設定', 'Account and settings'],
   region: ['縣市', 'Region'],
   language: ['語言 Language', 'Language 語言'],
-  deviceLanguage: ['跟隨手機', 'Same as the phone'],
+  deviceLanguage: ['依手機設定', 'Same as the phone'],
   notifications: ['通知', 'Notifications'],
   permission: {
     granted: ['已開啟', 'On'],
@@ -13,17 +13,17 @@ export const account = {
     title: ['我們保存哪些資料', 'What is stored'],
     server: ['在你的帳號裡', 'In your account'],
     serverNote: [
-      '登入識別碼與名稱、縣市、收藏、預約、提醒、家人、喝水紀錄和意見回饋。院所只看得到預約，看不到日記、收藏或提醒。',
-      'Your sign-in id and name, region, favourites, appointments, reminders, family members, water and feedback. Clinics see bookings, never your diary, favourites or reminders.',
+      '登入識別碼與名稱、縣市、收藏、預約、提醒、家人、喝水紀錄和意見回饋。院所只看得到預約的時段與號碼，看不到姓名、日記、收藏或提醒。',
+      'Your sign-in id and name, region, favourites, appointments, reminders, family members, water and feedback. Clinics see the time and number of a booking, never your name, diary, favourites or reminders.',
     ],
     device: ['只在這支手機', 'On this phone only'],
     deviceNote: [
-      '最近撥打與最近搜尋。登出時會清除。',
-      'Recent calls and searches. Signing out clears them.',
+      '最近撥打、最近搜尋，以及首頁上次列出的診所。登出時會清除。',
+      'Recent calls and searches, and the clinics last shown on Home. Signing out clears them.',
     ],
     never: ['完全不保存', 'Never stored'],
     neverNote: [
-      '你的位置。它只用來計算距離。',
+      '你的位置只用來計算距離。',
       'Your position. It is only used to measure distance.',
     ],
   },

@@ -9,7 +9,7 @@ export const appointments = {
   },
   noneHint: [
     '標示「可預約」的診所能線上掛號',
-    'Clinics tagged Book take online bookings',
+    'Look for the "Book" tag to book online',
   ],
   find: ['找可預約的診所', 'Find a clinic to book'],
   guest: ['線上掛號，掌握進度', 'Book, and follow the queue'],
@@ -31,7 +31,7 @@ export const appointments = {
     toGo: ['還差幾號', 'To go'],
     yourTurn: ['輪到你了', 'It is your turn'],
     passed: [
-      '如果還沒看診，請到櫃檯報到，會為你安排。',
+      '如果還沒看診，請到櫃檯報到。',
       'If you have not been seen, go to the counter and they will fit you in.',
     ],
   },

@@ -154,7 +154,10 @@ export const failure = {
     '發生問題，請稍後再試',
     'Something went wrong. Try again in a moment.',
   ],
-  provider_away: ['暫時連不上登入服務，請稍後再試', 'The sign-in service cannot be reached. Try again in a moment.'],
+  provider_away: [
+    '暫時連不上登入服務，請稍後再試',
+    'The sign-in service cannot be reached. Try again in a moment.',
+  ],
   database_away: [
     '服務暫時中斷，請稍後再試',
     'The service is briefly unavailable. Try again in a moment.',

@@ -3,8 +3,8 @@ export const favourites = {
   add: ['加入收藏', 'Add to favourites'],
   remove: ['取消收藏', 'Remove from favourites'],
   added: ['已加入收藏', 'Added to favourites'],
-  pinToHome: ['釘到首頁', 'Pin to Home'],
-  pin: ['把{{name}}釘到首頁', 'Pin {{name}} to Home'],
+  pinToHome: ['釘選到首頁', 'Pin to Home'],
+  pin: ['把{{name}}釘選到首頁', 'Pin {{name}} to Home'],
   unpin: ['取消精選{{name}}', 'Unpin {{name}}'],
   pinned: ['首頁精選', 'Featured on Home'],
   pinnedHint: [

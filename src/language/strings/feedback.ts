@@ -2,7 +2,7 @@ export const feedback = {
   title: ['意見回饋', 'Feedback'],
   kindLabel: ['回饋類型', 'Kind of feedback'],
   kind: {
-    missingClinic: ['缺少的院所', 'Missing clinic'],
+    missingClinic: ['未收錄的院所', 'Missing clinic'],
     suggestion: ['建議', 'Suggestion'],
   },
   facilityName: ['院所名稱', 'Name of the clinic'],
@@ -13,7 +13,7 @@ export const feedback = {
   },
   messageHint: {
     missingClinic: [
-      '地址或電話能幫我們更快找到它。',
+      '附上地址或電話，方便我們查證。',
       'An address or phone number helps us find it.',
     ],
     suggestion: [

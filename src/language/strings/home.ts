@@ -32,7 +32,7 @@ export const home = {
     Booking: ['繼續預約掛號', 'Continue your booking'],
     Favourites: ['前往收藏', 'Continue to favourites'],
     Diary: ['前往健康日記', 'Continue to the diary'],
-    Family: ['前往家人', 'Continue to family members'],
+    Family: ['查看家人', 'Continue to family members'],
     MemberForm: ['繼續編輯家人', 'Continue with your family member'],
     Reminders: ['前往提醒', 'Continue to reminders'],
     ReminderForm: ['繼續設定提醒', 'Continue your reminder'],

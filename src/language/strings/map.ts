@@ -18,7 +18,7 @@ export const map = {
     hospital: ['查看醫院', 'View hospital'],
   },
   noneHere: ['這一帶沒有符合的院所', 'Nothing matches in this area'],
-  lookWider: ['擴大範圍', 'Look wider'],
+  lookWider: ['擴大範圍', 'Zoom out'],
   nearestToYou: ['離你最近的排在前面', 'Nearest first, from your position'],
   nearestToCentre: [
     '離{{region}}中心最近的排在前面',

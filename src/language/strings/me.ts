@@ -20,7 +20,7 @@ export const me = {
   familyFigure: ['{{others}} 位', '{{others}} added'],
   feedback: ['意見回饋', 'Feedback'],
   feedbackNote: [
-    '回報缺少的院所，或給我們建議',
+    '回報未收錄的院所，或給我們建議',
     'Report a missing clinic, or suggest something',
   ],
   account: ['帳號與設定', 'Account and settings'],
@@ -40,7 +40,6 @@ export const signIn = {
   },
   continueWith: ['使用 {{provider}} 繼續', 'Continue with {{provider}}'],
   asGuest: ['以訪客身分繼續', 'Continue as guest'],
-  failed: ['登入沒有完成', 'Sign-in did not finish'],
   unavailable: [
     '目前無法登入，但仍可查詢院所與撥打電話。',
     'Sign-in is not available. You can still find and call any clinic.',

@@ -7,7 +7,7 @@ export const water = {
     '{{percent}}% · 距離目標 {{ml}} ml',
     '{{percent}}% · {{ml}} ml below the goal',
   ],
-  level: ['{{percent}}% · 與目標相同', '{{percent}}% · level with the goal'],
+  level: ['{{percent}}% · 與目標相同', '{{percent}}% · at the goal'],
   over: [
     '{{percent}}% · 超過目標 {{ml}} ml',
     '{{percent}}% · {{ml}} ml above the goal',

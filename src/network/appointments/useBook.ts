@@ -1,33 +1,46 @@
 import {useMutation, useQueryClient} from '@tanstack/react-query';
-import {useRef} from 'react';
+import {useState} from 'react';
 import uuid from 'react-native-uuid';
 import type {BookingRequest} from '../../../domain/contract/appointment';
 import {useSession} from '../../shared/session/useSession';
 import {usePersonalListEdits} from '../usePersonalList';
+import {useAppointments} from './useAppointments';
 
-/** Books a slot. A double tap, or a retry after a lost reply, sends the same id and gives one booking. */
+/**
+ * Makes one booking. Every try carries the same id, so a double tap, or another
+ * time picked after a lost reply, cannot give a second.
+ */
 export function useBook() {
   const {backend, personalKey} = useSession();
   const queryClient = useQueryClient();
   const list = usePersonalListEdits('appointments');
-  const idOfChoice = useRef<Record<string, string>>({});
+  const [id, setId] = useState(() => uuid.v4());
+  const listed = useAppointments().data?.find(visit => visit.id === id);
 
-  return useMutation({
-    mutationFn(choice: Omit<BookingRequest, 'id'>) {
-      const id = (idOfChoice.current[JSON.stringify(choice)] ??= uuid.v4());
-      return backend.book({id, ...choice});
-    },
-    onSuccess(appointment) {
-      idOfChoice.current = {};
-      list.put(appointment);
-    },
+  const refreshSlots = () => {
+    void queryClient.invalidateQueries({queryKey: ['slots']});
+  };
+
+  const attempt = useMutation({
+    mutationFn: (choice: Omit<BookingRequest, 'id'>) =>
+      backend.book({id, ...choice}),
+    onSuccess: list.put,
     onError() {
+      refreshSlots();
       void queryClient.invalidateQueries({
         queryKey: personalKey('appointments'),
       });
     },
-    onSettled() {
-      void queryClient.invalidateQueries({queryKey: ['slots']});
-    },
   });
+
+  return {
+    attempt,
+    /** With the clinic's latest answer. */
+    booked: listed ?? attempt.data,
+    startOver() {
+      attempt.reset();
+      setId(uuid.v4());
+      refreshSlots();
+    },
+  };
 }

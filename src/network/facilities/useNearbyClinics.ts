@@ -2,10 +2,11 @@ import {useIsFocused} from '@react-navigation/native';
 import {useQuery, useQueryClient} from '@tanstack/react-query';
 import {useEffect, useRef} from 'react';
 import {QUEUE_POLL_MS} from '../../../domain/queue';
+import {REGIONS} from '../../../domain/regions';
 import {useOrigin} from '../../shared/hooks/useWhereabouts';
 import {useRegion} from '../../shared/redux/hooks';
 import {useSession} from '../../shared/session/useSession';
-import {SAVED_ON_DEVICE} from '../queryClient';
+import {NEARBY, SAVED_ON_DEVICE} from '../queryClient';
 
 export const NEARBY_COUNT = 5;
 
@@ -19,7 +20,7 @@ export function useNearbyClinics() {
   // The key is saved with the reply, so the position stays out of it.
   const query = useQuery({
     ...SAVED_ON_DEVICE,
-    queryKey: ['nearby', region],
+    queryKey: [NEARBY, region],
     enabled: settled,
     staleTime: 0,
     refetchInterval: useIsFocused() && QUEUE_POLL_MS,
@@ -31,9 +32,8 @@ export function useNearbyClinics() {
       );
       const clinics = items.slice(0, NEARBY_COUNT).map(clinic => ({
         ...clinic,
-        // Exact distances would give the position away too.
-        distanceKm:
-          clinic.distanceKm && Math.round(clinic.distanceKm * 10) / 10,
+        // Saved distances would give the position away too.
+        distanceKm: null,
       }));
       return {clinics, isPosition};
     },
@@ -47,12 +47,20 @@ export function useNearbyClinics() {
       before?.region === region &&
       (before.lat !== lat || before.lng !== lng)
     ) {
-      const filter = {queryKey: ['nearby', region]};
+      const filter = {queryKey: [NEARBY, region]};
       void queryClient
         .cancelQueries(filter)
         .then(() => queryClient.refetchQueries(filter));
     }
   }, [region, lat, lng, settled, queryClient]);
 
-  return query;
+  const phone = isPosition ? {lat, lng} : null;
+  const {data, error, refetch} = query;
+  return {
+    data,
+    error,
+    refetch,
+    /** Null while a saved list waits for the phone's position. */
+    origin: data?.isPosition ? phone : REGIONS[region],
+  };
 }

@@ -87,7 +87,7 @@ export function AccountScreen() {
               ))}
             </RowsCard>
           </Section>
-          {(userId !== null || deletion.isPending) && (
+          {signOut && (
             <Card>
               <SaveFailure error={deletion.error} />
               <Button
@@ -97,13 +97,15 @@ export function AccountScreen() {
                 disabled={deletion.isPending}
                 onPress={signOut}
               />
-              <Button
-                kind="danger"
-                icon={Trash}
-                label={t('account.deletion.action')}
-                busy={deletion.isPending}
-                onPress={askToDelete}
-              />
+              {userId !== null && (
+                <Button
+                  kind="danger"
+                  icon={Trash}
+                  label={t('account.deletion.action')}
+                  busy={deletion.isPending}
+                  onPress={askToDelete}
+                />
+              )}
             </Card>
           )}
         </Body>

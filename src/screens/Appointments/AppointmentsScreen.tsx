@@ -7,7 +7,7 @@ import {Button} from '../../components/Button';
 import {Header} from '../../components/Header';
 import {NoticeCard} from '../../components/NoticeCard';
 import {Body, Screen} from '../../components/Screen';
-import {Touchable} from '../../components/Touchable';
+import {TAB_ROLE, Touchable} from '../../components/Touchable';
 import {useAskToSignIn} from '../../shared/session/useAskToSignIn';
 import {useSession} from '../../shared/session/useSession';
 import {themedStyles, TOUCH} from '../../styles/theme';
@@ -30,7 +30,7 @@ export function AppointmentsScreen() {
             {PERIODS.map(period => (
               <Touchable
                 key={period}
-                role="tab"
+                role={TAB_ROLE}
                 aria-selected={period === shown}
                 style={[styles.tab, period === shown && styles.selected]}
                 onPress={() => setShown(period)}>

@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {isUpcoming, soonestFirst} from '../../../domain/booking/visits';
 import {Button} from '../../components/Button';
+import {ListCell} from '../../components/ListCell';
 import {NoticeCard} from '../../components/NoticeCard';
 import {Body} from '../../components/Screen';
 import {SavedDataBanner} from '../../components/states/Failure';
@@ -52,6 +53,7 @@ export function VisitList({period}: {period: 'upcoming' | 'past'}) {
     <FlashList
       {...pull}
       data={upcoming ? visits : visits.reverse()}
+      CellRendererComponent={ListCell}
       keyExtractor={({id}) => id}
       maintainVisibleContentPosition={{disabled: true}}
       contentContainerStyle={styles.list}

@@ -27,7 +27,7 @@ interface Props {
   days: SlotDay[];
   members: Member[];
   firstMemberId?: string;
-  booking: ReturnType<typeof useBook>;
+  booking: ReturnType<typeof useBook>['attempt'];
   onRefresh(): Promise<unknown>;
 }
 

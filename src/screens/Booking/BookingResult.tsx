@@ -1,9 +1,8 @@
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Hourglass from 'lucide-react-native/icons/hourglass';
-import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AccessibilityInfo, View} from 'react-native';
+import {View} from 'react-native';
 import {isCalledOff} from '../../../domain/booking/rules';
 import type {Appointment} from '../../../domain/contract/appointment';
 import {AppText} from '../../components/AppText';
@@ -14,31 +13,27 @@ import {Body} from '../../components/Screen';
 import {Figures} from '../../components/visit/Figures';
 import {dotted, usePlaceWords} from '../../language/usePlaceWords';
 import {useVisitTime} from '../../language/useVisitTime';
-import {useAppointments} from '../../network/appointments/useAppointments';
 import {ROUTES} from '../../routes/names';
 import {useOpenTab} from '../../routes/useOpenTab';
+import {useAnnounce} from '../../shared/hooks/useAnnounce';
 
 interface Props {
-  booked: Appointment;
+  visit: Appointment;
   onChooseAgain(): void;
 }
 
 /** Follows the booking from pending to the clinic's answer. */
-export function BookingResult({booked, onChooseAgain}: Props) {
+export function BookingResult({visit, onChooseAgain}: Props) {
   const {t} = useTranslation();
   const openTab = useOpenTab();
   const visitTime = useVisitTime();
   const {spokenName} = usePlaceWords();
-  const visit =
-    useAppointments().data?.find(({id}) => id === booked.id) ?? booked;
   const {status, ticketNo} = visit;
   const calledOff = isCalledOff(visit);
   const standingIcon = status === 'pending' ? Hourglass : CalendarCheck;
 
   const title = t(`booking.result.${status}`);
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  useAnnounce(title);
 
   return (
     <Body centred>

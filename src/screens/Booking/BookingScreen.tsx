@@ -22,20 +22,12 @@ export function BookingScreen({route: {params}}: ScreenProps<'Booking'>) {
   const {t} = useTranslation();
   const offer = useSlots(params.facilityId);
   const members = useMembers();
-  const booking = useBook();
+  const {attempt, booked, startOver} = useBook();
   const now = useNow();
 
   const content = () => {
-    if (booking.data) {
-      return (
-        <BookingResult
-          booked={booking.data}
-          onChooseAgain={() => {
-            booking.reset();
-            void offer.refetch();
-          }}
-        />
-      );
+    if (booked) {
+      return <BookingResult visit={booked} onChooseAgain={startOver} />;
     }
     if (!offer.data || !members.data) {
       return <PendingBody query={offer.data ? members : offer} />;
@@ -48,7 +40,7 @@ export function BookingScreen({route: {params}}: ScreenProps<'Booking'>) {
         days={days}
         members={members.data}
         firstMemberId={params.memberId}
-        booking={booking}
+        booking={attempt}
         onRefresh={offer.refetch}
       />
     ) : (

@@ -5,6 +5,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {MAX_PINS, type Favourite} from '../../../domain/contract/favourite';
 import {AppText} from '../../components/AppText';
 import {RowsCard} from '../../components/Card';
+import {ListCell} from '../../components/ListCell';
 import {Section} from '../../components/Section';
 import {SavedDataBanner} from '../../components/states/Failure';
 import {usePullToRefresh} from '../../shared/hooks/usePullToRefresh';
@@ -29,6 +30,7 @@ export function FavouriteList({favourites, error, refetch}: Props) {
     <FlashList
       {...pull}
       data={others}
+      CellRendererComponent={ListCell}
       keyExtractor={({facilityId}) => facilityId}
       maintainVisibleContentPosition={{disabled: true}}
       contentContainerStyle={{

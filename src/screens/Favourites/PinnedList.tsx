@@ -1,12 +1,14 @@
 import {useRef, useState} from 'react';
 import {Animated, View} from 'react-native';
 import type {Favourite} from '../../../domain/contract/favourite';
+import {pinnedIds} from '../../../domain/favourites';
 import {RowsCard} from '../../components/Card';
 import {useFavouriteChanges} from '../../network/favourites/useFavouriteChanges';
 import {useServices} from '../../shared/services';
 import {themedStyles} from '../../styles/theme';
 import {DragHandle} from './DragHandle';
 import {FavouriteRow} from './FavouriteRow';
+import {MoveSheet} from './MoveSheet';
 
 /** Where a row lands after travelling `distance`: it passes each neighbour at that one's middle. */
 function landingPlace(heights: number[], from: number, distance: number) {
@@ -32,6 +34,7 @@ export function PinnedList({pinned}: {pinned: Favourite[]}) {
   const heightOf = useRef<Record<string, number>>({}).current;
   const [travel] = useState(() => new Animated.Value(0));
   const [drag, setDrag] = useState<{from: number; to: number} | null>(null);
+  const [stepping, setStepping] = useState<Favourite | null>(null);
 
   const heights = () => pinned.map(({facilityId}) => heightOf[facilityId] ?? 0);
 
@@ -82,8 +85,7 @@ export function PinnedList({pinned}: {pinned: Favourite[]}) {
                     <DragHandle
                       facility={favourite.facility}
                       index={index}
-                      count={pinned.length}
-                      onMove={move}
+                      onTap={() => setStepping(favourite)}
                       onDrag={distance => follow(index, distance)}
                       onDrop={distance => {
                         move(landingPlace(heights(), index, distance));
@@ -97,6 +99,13 @@ export function PinnedList({pinned}: {pinned: Favourite[]}) {
           </Animated.View>
         );
       })}
+      {stepping && (
+        <MoveSheet
+          facility={stepping.facility}
+          pins={pinnedIds(pinned)}
+          onClose={() => setStepping(null)}
+        />
+      )}
     </View>
   );
 }

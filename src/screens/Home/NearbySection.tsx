@@ -9,7 +9,8 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {SearchHit} from '../../../domain/contract/search';
-import {formatDistance} from '../../../domain/distance';
+import {distanceText} from '../../../domain/distance';
+import {EMERGENCY_NUMBER} from '../../../domain/helplines';
 import {isOpen} from '../../../domain/hours';
 import {taiwanTime} from '../../../domain/taiwanTime';
 import {TextButton} from '../../components/Button';
@@ -47,7 +48,7 @@ export function NearbySection() {
   const online = useOnline();
   const words = usePlaceWords();
   const region = words.shortRegion(useRegion());
-  const {data, error, refetch} = useNearbyClinics();
+  const {data, error, refetch, origin} = useNearbyClinics();
   const hasVisit = useVisitsForHome().visits.length > 0;
   const hasPin = useFavourites().data?.some(({pinned}) => pinned);
   const [unfolded, setUnfolded] = useState(false);
@@ -78,8 +79,7 @@ export function NearbySection() {
                 facility={clinic}
                 detail={dotted(
                   words.kind(clinic),
-                  clinic.distanceKm !== null &&
-                    formatDistance(clinic.distanceKm),
+                  distanceText(origin, clinic),
                 )}>
                 <OpenStatusText facility={clinic} />
                 <LiveTags
@@ -174,7 +174,7 @@ function WhenNoneIsOpen({clinics}: {clinics: SearchHit[]}) {
         tone="danger"
         title={t('home.nearby.emergency')}
         note={t('home.nearby.emergencyHint')}
-        onPress={() => dial('119')}
+        onPress={() => dial(EMERGENCY_NUMBER)}
       />
     </RowsCard>
   );

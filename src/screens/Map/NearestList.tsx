@@ -6,6 +6,7 @@ import type {SearchFilters} from '../../../domain/contract/search';
 import {AppText} from '../../components/AppText';
 import {Banner} from '../../components/Banner';
 import {Divider} from '../../components/Card';
+import {ListCell} from '../../components/ListCell';
 import {ListRow} from '../../components/ListRow';
 import {PlaceRow} from '../../components/map/PlaceRow';
 import {FailureRow} from '../../components/states/Failure';
@@ -49,6 +50,7 @@ export function NearestList({filters, mapFailed}: Props) {
           <FlashList
             key={JSON.stringify(query.data.filters)}
             data={query.data.hits}
+            CellRendererComponent={ListCell}
             keyExtractor={({id}) => id}
             renderItem={({item}) => (
               <PlaceRow

@@ -54,7 +54,7 @@ export function MeScreen() {
             onPress={() => navigate(ROUTES.Account)}
           />
         </RowsCard>
-        {profile && (
+        {signOut && (
           <Button
             kind="plain"
             icon={LogOut}

@@ -19,12 +19,18 @@ import {useSaveMember} from '../../network/members/useSaveMember';
 import {useDiscardGuard} from '../../shared/hooks/useDiscardGuard';
 import {useConfirm} from '../../shared/messages/questions';
 
-/** Edits a member, or adds one when none is given. */
-export function MemberForm({member}: {member?: Member}) {
+interface Props {
+  /** Whom to edit. Without it, the form adds a member. */
+  id?: string;
+  /** Absent also once another phone has deleted them. */
+  member?: Member;
+}
+
+export function MemberForm({id, member}: Props) {
   const {t} = useTranslation();
   const faultOf = useTextFault();
   const confirm = useConfirm();
-  const saving = useSaveMember(member?.id);
+  const saving = useSaveMember(id);
   const deleting = useDeleteMember();
 
   const [initial] = useState({
@@ -56,7 +62,7 @@ export function MemberForm({member}: {member?: Member}) {
     }
   };
 
-  const remove = async (id: string) => {
+  const remove = async (memberId: string) => {
     if (
       await confirm({
         title: t('family.removeQuestion', {name: initial.name}),
@@ -64,7 +70,7 @@ export function MemberForm({member}: {member?: Member}) {
         confirmLabel: t('common.delete'),
       })
     ) {
-      deleting.mutate(id, {onSuccess: leave});
+      deleting.mutate(memberId, {onSuccess: leave});
     }
   };
 

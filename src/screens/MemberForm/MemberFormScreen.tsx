@@ -13,9 +13,9 @@ export function MemberFormScreen({route}: ScreenProps<'MemberForm'>) {
   const editTitle = member?.isSelf ? 'family.editSelf' : 'family.edit';
   return (
     <Screen>
-      <Header title={t(member ? editTitle : 'family.add')} />
+      <Header title={t(route.params?.id ? editTitle : 'family.add')} />
       {query.data ? (
-        <MemberForm member={member} />
+        <MemberForm id={route.params?.id} member={member} />
       ) : (
         <PendingBody query={query} />
       )}

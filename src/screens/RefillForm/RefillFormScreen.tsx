@@ -18,7 +18,7 @@ import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {Header} from '../../components/Header';
-import {Fault} from '../../components/reminder/Fault';
+import {Fault} from '../../components/Fault';
 import {FieldPair} from '../../components/reminder/FieldPair';
 import {PlaceField} from '../../components/reminder/PlaceField';
 import {ClockField, DateField} from '../../components/reminder/TimeFields';

@@ -12,7 +12,7 @@ import {
 import {instantOf} from '../../../domain/reminders/times';
 import {Button, TextButton} from '../../components/Button';
 import {Card} from '../../components/Card';
-import {Fault} from '../../components/reminder/Fault';
+import {Fault} from '../../components/Fault';
 import {PlaceField} from '../../components/reminder/PlaceField';
 import {Body, Footer} from '../../components/Screen';
 import {SaveFailure} from '../../components/states/Failure';

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {Card} from '../../components/Card';
-import {Fault} from '../../components/reminder/Fault';
+import {Fault} from '../../components/Fault';
 import {FieldPair} from '../../components/reminder/FieldPair';
 import {ClockField, DateField} from '../../components/reminder/TimeFields';
 import {TextField} from '../../components/TextField';

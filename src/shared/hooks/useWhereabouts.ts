@@ -21,13 +21,15 @@ const whereaboutsQuery = (locator: Locator) =>
   queryOptions({
     queryKey: ['whereabouts'],
     staleTime: MINUTE_MS,
-    async queryFn(): Promise<Whereabouts> {
+    async queryFn({client, queryKey}): Promise<Whereabouts> {
+      // Indoors a fix can fail, and the last one is better than none.
+      const last = client.getQueryData<Whereabouts>(queryKey)?.position ?? null;
       const permission = await locator
         .checkPermission()
         .catch(() => 'denied' as const);
       const position =
         permission === 'granted'
-          ? await locator.currentPosition().catch(() => null)
+          ? await locator.currentPosition().catch(() => last)
           : null;
       return {permission, position, region: position && regionAt(position)};
     },
@@ -46,7 +48,7 @@ export function useWhereabouts() {
     const query = {...whereaboutsQuery(locator), staleTime: 0};
     await queryClient.cancelQueries(query);
     // Android tells a final refusal only in its answer to the request.
-    return {...(await queryClient.fetchQuery(query)), permission};
+    return {...(await queryClient.query(query)), permission};
   }, [locator, queryClient]);
 
   return {whereabouts, locate};

@@ -2,6 +2,7 @@ import {combineReducers, configureStore, type Reducer} from '@reduxjs/toolkit';
 import {persistReducer, persistStore} from 'redux-persist';
 import type {DeviceStorage} from '../services/storage';
 import {accountSlice} from './account';
+import {departures} from './departures';
 import {feedbackDraftSlice} from './feedbackDraft';
 import {intentSlice} from './intent';
 import {preferencesSlice} from './preferences';
@@ -45,6 +46,7 @@ export function createDeviceStore(storage: DeviceStorage) {
       reminderMarks: saved(reminderMarksSlice),
       feedbackDraft: saved(feedbackDraftSlice),
       intent: intentSlice.reducer,
+      departures,
     }),
     // redux-persist's own actions carry functions.
     middleware: defaults =>

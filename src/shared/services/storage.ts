@@ -6,9 +6,15 @@ export interface DeviceStorage {
   getAllKeys(): Promise<string[]>;
 }
 
+export interface StoredSession {
+  token: string;
+  /** Whose token it is, as a failed write can leave someone else's profile on the device. */
+  userId: string;
+}
+
 /** Holds the session token, which is kept nowhere else. */
 export interface TokenStore {
-  read(): Promise<string | null>;
-  write(token: string): Promise<void>;
+  read(): Promise<StoredSession | null>;
+  write(session: StoredSession): Promise<void>;
   clear(): Promise<void>;
 }

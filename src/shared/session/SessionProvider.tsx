@@ -1,7 +1,7 @@
 import {useQueryClient} from '@tanstack/react-query';
 import {useEffect, useMemo, useState, type PropsWithChildren} from 'react';
 import type {SignInReply} from '../../../domain/contract/account';
-import {PERSONAL} from '../../network/queryClient';
+import {NEARBY, PERSONAL} from '../../network/queryClient';
 import {accountSwitched, signedIn, signedOut} from '../redux/account';
 import {useDeviceStore} from '../redux/hooks';
 import {useServices} from '../services';
@@ -20,12 +20,12 @@ export function SessionProvider({children}: PropsWithChildren) {
 
   useEffect(() => {
     const resume = async (): Promise<Standing> => {
-      const token = await tokenStore.read();
+      const stored = await tokenStore.read();
       const {profile} = store.getState().account;
-      if (token && profile) {
-        return {kind: 'signedIn', token, userId: profile.id};
+      if (stored && stored.userId === profile?.id) {
+        return {kind: 'signedIn', ...stored};
       }
-      if (token) {
+      if (stored) {
         // The iOS keychain outlives a reinstall, which should start as a guest.
         await tokenStore.clear();
       }
@@ -70,9 +70,11 @@ export function SessionProvider({children}: PropsWithChildren) {
 
       async end() {
         setStanding({kind: 'guest'});
-        if (userId) {
-          store.dispatch(signedOut({userId}));
+        const {profile} = store.getState().account;
+        if (profile) {
+          store.dispatch(signedOut({userId: profile.id}));
         }
+        void queryClient.resetQueries({queryKey: [NEARBY]});
         // With the profile gone, a token left behind is cleared at the next start.
         await tokenStore.clear().catch(() => {});
       },
