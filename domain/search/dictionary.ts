@@ -22,7 +22,7 @@ export interface Word extends Spelling {
 }
 
 /** Gives the words with a first character or sound. */
-export type Dictionary = (start: string) => Word[];
+type Dictionary = (start: string) => Word[];
 
 export function createDictionary(words: Word[]): Dictionary {
   const byStart = new Map<string, Word[]>();
