@@ -1,7 +1,7 @@
-import {useIsFocused, useScrollToTop} from '@react-navigation/native';
+import {useScrollToTop} from '@react-navigation/native';
 import {useQueryClient} from '@tanstack/react-query';
 import {useRef} from 'react';
-import {RefreshControl, ScrollView, StatusBar, View} from 'react-native';
+import {RefreshControl, ScrollView, View} from 'react-native';
 import {ReminderOffer} from '../../components/ReminderOffer';
 import {Screen} from '../../components/Screen';
 import {SavedDataBanner} from '../../components/states/Failure';
@@ -25,7 +25,6 @@ export function HomeScreen() {
 
   return (
     <Screen>
-      {useIsFocused() && <StatusBar barStyle="light-content" />}
       <Masthead />
       <ScrollView
         ref={scroller}

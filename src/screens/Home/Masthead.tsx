@@ -1,9 +1,9 @@
-import {useNavigation} from '@react-navigation/native';
+import {useIsFocused, useNavigation} from '@react-navigation/native';
 import Bell from 'lucide-react-native/icons/bell';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {StatusBar, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {AppText} from '../../components/AppText';
 import {Icon} from '../../components/Icon';
@@ -26,6 +26,7 @@ export function Masthead() {
 
   return (
     <View style={[styles.masthead, {paddingTop: insets.top + 8}]}>
+      {useIsFocused() && <StatusBar barStyle="light-content" />}
       <View style={styles.bar}>
         <Touchable
           aria-label={t('region.change', {region})}

@@ -10,10 +10,7 @@ import type {TabParams} from '../../routes/names';
 import {useRegion} from '../../shared/redux/hooks';
 import {GUTTER, useTheme} from '../../styles/theme';
 import {BookFilters, RegionChip, type Choices} from './BookFilters';
-import {BookFoot} from './BookFoot';
-import {BookList} from './BookList';
-import {BookStatus} from './BookStatus';
-import {useEntries} from './useEntries';
+import {FilteredBook} from './FilteredBook';
 
 export function PhoneBookScreen({
   navigation,
@@ -22,8 +19,7 @@ export function PhoneBookScreen({
   const {t} = useTranslation();
   const {largeType} = useTheme();
   const region = useRegion();
-  const phoneBook = usePhoneBook(region);
-  const {book, refetch} = phoneBook;
+  const {book} = usePhoneBook(region);
   const [typed, setTyped] = useState('');
   const [choices, setChoices] = useState<Choices>({});
 
@@ -47,7 +43,6 @@ export function PhoneBookScreen({
   }, [carried, navigation]);
 
   const text = useDeferredValue(typed.trim());
-  const contents = useEntries(phoneBook, {...choices, text});
 
   const field = (
     <SearchField
@@ -73,19 +68,7 @@ export function PhoneBookScreen({
           onChange={change => setChoices({...choices, ...change})}
         />
       </Header>
-      <BookList
-        contents={contents}
-        status={<BookStatus phoneBook={phoneBook} count={contents.count} />}
-        footer={
-          <BookFoot
-            phoneBook={phoneBook}
-            contents={contents}
-            choices={choices}
-            onClear={() => setChoices({})}
-          />
-        }
-        onRefresh={refetch}
-      />
+      <FilteredBook text={text} choices={choices} onChoices={setChoices} />
     </Screen>
   );
 }

@@ -51,6 +51,7 @@ export function ReminderList({reminders, error, refetch, foot}: Props) {
       )}
       keyExtractor={({reminder}) => reminder.id}
       initialNumToRender={16}
+      windowSize={5}
       stickySectionHeadersEnabled={false}
       contentContainerStyle={styles.list}
       ListHeaderComponentStyle={styles.banners}

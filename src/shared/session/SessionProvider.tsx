@@ -79,7 +79,7 @@ export function SessionProvider({children}: PropsWithChildren) {
         await tokenStore.clear().catch(() => {});
       },
     };
-  }, [standing, connectBackend, store, tokenStore]);
+  }, [standing, connectBackend, queryClient, store, tokenStore]);
 
   return standing.kind === 'starting' ? null : (
     <SessionContext value={session}>{children}</SessionContext>
