@@ -6,8 +6,14 @@ import {regionCode} from '../../domain/contract/fields';
 import type {LiveListing, Region} from '../../domain/contract/region';
 import {REGION_CODES, REGIONS} from '../../domain/regions';
 import type {ServerContext} from '../context';
+import {statement} from '../database/statement';
 import {loadQueues} from '../facilities/queues';
 import {createPhoneBookShelf} from './phoneBooks';
+
+const liveRegions = statement<[], Pick<Region, 'code'>>(
+  'live-regions',
+  'SELECT code FROM regions WHERE live',
+);
 
 function regionOf(code: string) {
   const region = regionCode.safeParse(code).data;
@@ -22,10 +28,7 @@ export function regionRoutes({db, directory, now}: ServerContext): Router {
   const phoneBookOf = createPhoneBookShelf();
 
   router.get('/regions', async (_request, response) => {
-    const {rows} = await db.query<Pick<Region, 'code'>>({
-      name: 'live-regions',
-      text: 'SELECT code FROM regions WHERE live',
-    });
+    const rows = await liveRegions(db);
     const items: Region[] = REGION_CODES.map(code => ({
       code,
       ...REGIONS[code],
