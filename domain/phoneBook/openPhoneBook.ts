@@ -121,7 +121,12 @@ export function openPhoneBook(json: string): PhoneBook {
       return row < 0 ? undefined : summaryAt(row);
     },
     filter({text = '', ...filters}, order) {
-      const found = match(catalogue, {...filters, q: text});
+      const found = match(
+        catalogue,
+        {...filters, q: text},
+        summaryAt,
+        new Date(),
+      );
       return readQuery(text)
         ? bestFirst(found, orders[order])
         : inSections(found, orders[order]);

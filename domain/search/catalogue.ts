@@ -1,12 +1,16 @@
 import type {FacilitySummary} from '../contract/facility';
+import {distanceKm} from '../distance';
 import {toNational} from '../phone/numberingPlan';
 import {once} from '../readings/once';
+import {LANDMARKS} from '../vocabulary/placeWords';
 import {createDictionary} from './dictionary';
 import {englishNameWords, englishWordsIn, streetWords} from './ownWords';
 import {digitPairs} from './phoneTerms';
-import {Postings} from './postings';
+import {Postings, scannedPostings} from './postings';
 
 export const NAME_BREAK = ' ';
+
+const SHORT_WALK_KM = 0.8;
 
 export interface Names {
   /** The folded names, with NAME_BREAK between them. */
@@ -29,6 +33,8 @@ export const CATALOGUED_FIELDS = [
   'street',
   'address',
   'phone',
+  'lat',
+  'lng',
   'hospitalLevel',
   'hasEmergencyRoom',
   'psychiatric',
@@ -88,6 +94,17 @@ export function createCatalogue(
     region: postingsOf('regionCode', itself),
     district: postingsOf('district', itself),
     street: postingsOf('street', itself),
+    sign: once(() =>
+      scannedPostings(size, (row, sign) => names()[row]!.includes(sign)),
+    ),
+    landmark: once(() => {
+      const lats = column('lat');
+      const lngs = column('lng');
+      return scannedPostings(size, (row, name) => {
+        const place = {lat: lats[row] ?? NaN, lng: lngs[row] ?? NaN};
+        return distanceKm(LANDMARKS[name]!, place) < SHORT_WALK_KM;
+      });
+    }),
     englishWord: postingsOf('nameEn', englishWordsIn),
     englishName: once(() => {
       const types = column('type');

@@ -23,9 +23,13 @@ export const COST = {
   insidePhone: 9,
   pastedAddress: 9,
   generalPractice: 10,
+  describedComplaint: 11,
+  misspeltWord: 13,
   streetWithoutEnding: 14,
   /** Puts a whole name with a typo just after any close match of what was typed. */
   typo: 32,
+  /** Added past the limit, so that it comes after every other match. */
+  partTimeEmergencyRoom: 100,
   /** Anything dearer is no match. */
   limit: 44,
 };

@@ -7,6 +7,8 @@ export interface Meaning {
     | 'type'
     | 'specialty'
     | 'service'
+    | 'sign'
+    | 'landmark'
     | 'region'
     | 'district'
     | 'street'
@@ -14,7 +16,16 @@ export interface Meaning {
     | 'englishName';
   values: string[];
   cost: number;
+  /** Holds only straight after a word for a child. */
+  ofChild?: boolean;
 }
+
+export type OnWord = (
+  meaning: Meaning,
+  from: number,
+  to: number,
+  typingCost: number,
+) => void;
 
 /** An English word has no sounds. */
 export interface Word extends Spelling {

@@ -9,6 +9,8 @@ import {
   stepsWithTypos,
   type Query,
 } from './query';
+import {isKind} from './term';
+import {vocabulary} from './vocabulary';
 
 interface Run {
   to: number;
@@ -17,11 +19,24 @@ interface Run {
   cost: number;
 }
 
+/** Nobody who types 小兒科 means 蕭耳鼻喉科. */
+const isInWordForKind = ({text}: Query, at: number) =>
+  [...text.slice(0, at + 1)].some((start, from) =>
+    vocabulary()
+      .chinese(start)
+      .some(
+        word =>
+          isKind(word.meaning) &&
+          from + word.text.length > at &&
+          text.startsWith(word.text, from),
+      ),
+  );
+
 /** Takes the query from left to right, each time with the run of the text that covers most of it. */
 function runsIn(shown: string, query: Query): Run[] {
   const folded = foldKeepingGaps(shown);
   const {sounds} = spell(shown);
-  const steps = stepsWithTypos(query);
+  const steps = stepsWithTypos(query, at => isInWordForKind(query, at));
 
   function longestFrom(from: number) {
     const runs: Run[] = [];
@@ -52,8 +67,13 @@ function runsIn(shown: string, query: Query): Run[] {
     }
     from = run?.to ?? from + 1;
   }
-  // Lone characters count when the whole query is there, as 榮總 is in 榮民總醫院.
-  return isAllFound ? found : found.filter(({start, end}) => end - start > 1);
+  // Lone characters count when the whole query is there in order, as 榮總 is in 榮民總醫院.
+  const isInOrder = found.every(
+    (run, at) => at === 0 || found[at - 1]!.end <= run.start,
+  );
+  return isAllFound && isInOrder
+    ? found
+    : found.filter(({start, end}) => end - start > 1);
 }
 
 /** Splits a text into the parts that a query matches, however it was typed, and the rest. */

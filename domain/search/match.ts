@@ -1,15 +1,27 @@
 import type {SearchFilters} from '../contract/search';
+import {fold} from '../readings/fold';
+import {taiwanTime} from '../taiwanTime';
 import {GENERAL_PRACTICE} from '../vocabulary/searchWords';
 import {addressTerms} from './addressTerms';
 import {candidatesOf} from './candidates';
 import type {Catalogue} from './catalogue';
 import {COST} from './costs';
+import {saysEmergencyRoomShuts} from './notes';
 import {phoneTerms} from './phoneTerms';
 import {readQuery, stepsWithTypos} from './query';
-import {allRows, hasRow, keepRows, noRows, type RowSet} from './rowSet';
+import {
+  addRow,
+  addRows,
+  allRows,
+  hasRow,
+  keepRows,
+  noRows,
+  type RowSet,
+} from './rowSet';
 import {createScorer, type Scorer} from './scorer';
 import {isKind} from './term';
 import {specialtiesUnder} from './vocabulary';
+import {opensWhen, readWhen, type Place} from './when';
 import {wordTerms} from './wordTerms';
 
 type Criteria = Pick<
@@ -20,6 +32,7 @@ type Criteria = Pick<
 export interface Match extends Scorer {
   /** The rows that pass the filters and are worth scoring. */
   candidates: RowSet;
+  asksForEmergency?: boolean;
 }
 
 function matchText(catalogue: Catalogue, typed: string): Match {
@@ -49,6 +62,12 @@ function matchText(catalogue: Catalogue, typed: string): Match {
   const {candidates, named} = candidatesOf(catalogue, steps, terms);
   return {
     candidates,
+    asksForEmergency: words.some(
+      word =>
+        word.facet === 'service' &&
+        (word.cost <= COST.unfinishedEnglishWord ||
+          word.cost === COST.misspeltWord),
+    ),
     ...createScorer(catalogue, {...query, steps}, terms, named),
   };
 }
@@ -70,8 +89,7 @@ function withSpecialty(found: Match, {by}: Catalogue, given: string): Match {
   };
 }
 
-/** The one matcher behind search, the map and the phone book. */
-export function match(catalogue: Catalogue, criteria: Criteria): Match {
+function matchCriteria(catalogue: Catalogue, criteria: Criteria): Match {
   const {by} = catalogue;
   const result = matchText(catalogue, criteria.q ?? '');
   for (const facet of ['type', 'region', 'district'] as const) {
@@ -86,4 +104,63 @@ export function match(catalogue: Catalogue, criteria: Criteria): Match {
   return criteria.specialty
     ? withSpecialty(result, catalogue, criteria.specialty)
     : result;
+}
+
+const withExtraCost = (
+  found: Match,
+  extra: (row: number) => number,
+): Match => ({
+  ...found,
+  costOf: row => found.costOf(row) + extra(row),
+});
+
+/** 明天藥局 may be a name as well as a day. */
+function withNamesakes(
+  found: Match,
+  catalogue: Catalogue,
+  typed: string,
+): Match {
+  const text = fold(typed);
+  const named = noRows(catalogue.size);
+  catalogue
+    .names()
+    .forEach((names, row) => names.includes(text) && addRow(named, row));
+  addRows(found.candidates, named);
+  addRows(found.favoured, named);
+  return {
+    ...found,
+    costOf: row => (hasRow(named, row) ? COST.wholeName : found.costOf(row)),
+  };
+}
+
+/** The one matcher behind search, the map and the phone book. Hours change too often to be catalogued, so `placeAt` gives them. */
+export function match(
+  catalogue: Catalogue,
+  {q = '', ...filters}: Criteria,
+  placeAt: (row: number) => Place,
+  now: Date,
+): Match {
+  const {when, rest} = readWhen(q);
+  let found = matchCriteria(catalogue, {...filters, q: rest});
+  const isEmergency = filters.emergency || found.asksForEmergency;
+  if (isEmergency) {
+    found = withExtraCost(found, row => {
+      const place = placeAt(row);
+      return place.hospitalLevel === 'district' && saysEmergencyRoomShuts(place)
+        ? COST.partTimeEmergencyRoom
+        : 0;
+    });
+  }
+  if (when.length === 0) {
+    return found;
+  }
+  const opens = opensWhen(when, taiwanTime(now));
+  found = withExtraCost(found, row => {
+    const place = placeAt(row);
+    // The hours that a hospital gives are those of its clinics, not of its emergency room.
+    return (isEmergency && place.hasEmergencyRoom) || opens(place)
+      ? 0
+      : Infinity;
+  });
+  return withNamesakes(found, catalogue, q);
 }

@@ -50,3 +50,25 @@ export function append<Key, Item>(
     lists.set(key, [item]);
   }
 }
+
+/** Postings for the few keys that take a scan, each made when it is first asked for. */
+export function scannedPostings(
+  size: number,
+  has: (row: number, key: string) => boolean,
+) {
+  const rowsByKey = new Map<string, RowSet>();
+  function scan(key: string) {
+    const rows = noRows(size);
+    for (let row = 0; row < size; row++) {
+      if (has(row, key)) {
+        addRow(rows, row);
+      }
+    }
+    rowsByKey.set(key, rows);
+    return rows;
+  }
+  return {
+    rowsOf: (keys: string[], rows: RowSet) =>
+      keys.forEach(key => addRows(rows, rowsByKey.get(key) ?? scan(key))),
+  };
+}

@@ -30,7 +30,7 @@ export interface SearchIndex {
   replace(facility: Facility): boolean;
 }
 
-const INDEXED_FIELDS = [...CATALOGUED_FIELDS, 'lat', 'lng', 'closed'] as const;
+const INDEXED_FIELDS = [...CATALOGUED_FIELDS, 'closed'] as const;
 
 const indexAlike = (a: Facility, b: Facility) =>
   INDEXED_FIELDS.every(
@@ -60,6 +60,7 @@ export function createSearchIndex(facilities: Facility[]): SearchIndex {
     field => places.map(place => place[field]),
     field => names.map(name => name[field]),
   );
+  const placeAt = (row: number) => places[row]!;
   const nearnessTo = createNearness(places.map(positionOf));
 
   /** The filters on what staff change, which are not indexed. */
@@ -76,7 +77,7 @@ export function createSearchIndex(facilities: Facility[]): SearchIndex {
       const origin = positionOf(request);
       const end = (request.page ?? 1) * PAGE_SIZE;
       const rows = bestRows(
-        match(catalogue, request),
+        match(catalogue, request, placeAt, now),
         allowedBy(request, now),
         nearnessTo(origin ?? REGIONS[request.region ?? DEFAULT_REGION]),
         end + 1,
@@ -93,7 +94,7 @@ export function createSearchIndex(facilities: Facility[]): SearchIndex {
     },
 
     matching(filters, now) {
-      const {candidates, costOf} = match(catalogue, filters);
+      const {candidates, costOf} = match(catalogue, filters, placeAt, now);
       const isAllowed = allowedBy(filters, now);
       const found: Facility[] = [];
       forEachRow(candidates, row => {

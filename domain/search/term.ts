@@ -11,7 +11,10 @@ export interface Term {
 }
 
 export const isKind = ({facet}: Pick<Term, 'facet'>) =>
-  facet === 'type' || facet === 'specialty' || facet === 'service';
+  facet === 'type' ||
+  facet === 'specialty' ||
+  facet === 'service' ||
+  facet === 'sign';
 
 export const isPlace = ({facet}: Pick<Term, 'facet'>) =>
   facet === 'region' || facet === 'district';

@@ -3,10 +3,16 @@ import {once} from '../readings/once';
 import {spell} from '../readings/sounds';
 import {REGION_CODES, REGIONS} from '../regions';
 import {DISTRICTS} from '../vocabulary/districts';
-import {DISTRICT_WORDS, REGION_WORDS} from '../vocabulary/placeWords';
+import {CHILD_COMPLAINTS} from '../vocabulary/phraseWords';
+import {
+  DISTRICT_WORDS,
+  LANDMARKS,
+  REGION_WORDS,
+} from '../vocabulary/placeWords';
 import {
   EMERGENCY_WORDS,
   GENERAL_PRACTICE,
+  SIGN_WORDS,
   SPECIALTY_WORDS,
   TYPE_WORDS,
   type Synonyms,
@@ -14,20 +20,26 @@ import {
 import {SPECIALTIES} from '../vocabulary/specialties';
 import {COST} from './costs';
 import {createDictionary, type Meaning, type Word} from './dictionary';
-import {englishKey} from './tidy';
+import {englishKey, listOf} from './tidy';
 
 const SPECIALTY_LIST = Object.entries(SPECIALTIES);
 
+// Later entries win, so a specialty keeps its own names.
 const specialtyByWord = once(
   () =>
-    new Map(
-      SPECIALTY_LIST.flatMap(([name, {label = name, nameEn}]) =>
+    new Map([
+      ...Object.entries(SPECIALTY_WORDS)
+        .reverse()
+        .flatMap(([name, words]) =>
+          listOf(...andPlurals(words)).map(word => [fold(word), name] as const),
+        ),
+      ...SPECIALTY_LIST.flatMap(([name, {label = name, nameEn}]) =>
         [name, label, nameEn].map(word => [fold(word), name] as const),
       ),
-    ),
+    ]),
 );
 
-/** A specialty, given by its name, label or English name, with those that are part of it. */
+/** A specialty, given by any word for it, with those that are part of it. */
 export function specialtiesUnder(given: string): string[] {
   const specialty = specialtyByWord().get(fold(given)) ?? given;
   const parts = SPECIALTY_LIST.filter(([, {partOf}]) => partOf === specialty);
@@ -59,26 +71,38 @@ const andPlurals = (words?: Synonyms) => [
 ];
 
 function kindWords(): Word[] {
-  const specialties = SPECIALTY_LIST.flatMap(([name, {label, nameEn}]) => {
-    const lists = [
-      {zh: name, en: nameEn.replace(',', '')},
-      {zh: label},
-      ...andPlurals(SPECIALTY_WORDS[name]),
-    ];
-    const {specialty, standsInFor} = GENERAL_PRACTICE;
-    return [
-      ...wordsFor('specialty', specialtiesUnder(name), lists),
-      ...(standsInFor.includes(name)
-        ? wordsFor('specialty', [specialty], lists, COST.generalPractice)
-        : []),
-    ];
-  });
+  const specialties = SPECIALTY_LIST.flatMap(
+    ([name, {label, nameEn, partOf}]) => {
+      const lists = [
+        {zh: name, en: nameEn.replace(',', '')},
+        {zh: label},
+        ...andPlurals(SPECIALTY_WORDS[name]),
+      ];
+      const {specialty, standsInFor} = GENERAL_PRACTICE;
+      const standIn = standsInFor.includes(name) ? specialty : partOf;
+      return [
+        ...wordsFor('specialty', specialtiesUnder(name), lists),
+        ...(standIn
+          ? wordsFor('specialty', [standIn], lists, COST.generalPractice)
+          : []),
+      ];
+    },
+  );
+  const ofChildren = Object.entries(CHILD_COMPLAINTS)
+    .flatMap(([name, words]) =>
+      wordsFor('specialty', specialtiesUnder(name), [words]),
+    )
+    .map(word => ({...word, meaning: {...word.meaning, ofChild: true}}));
   const types = Object.entries(TYPE_WORDS).flatMap(([type, words]) =>
     wordsFor('type', [type], andPlurals(words)),
   );
   return [
     ...types,
     ...specialties,
+    ...ofChildren,
+    ...Object.entries(SIGN_WORDS).flatMap(([sign, words]) =>
+      wordsFor('sign', [fold(sign)], [words]),
+    ),
     ...wordsFor('service', ['emergency'], [EMERGENCY_WORDS]),
   ];
 }
@@ -107,9 +131,14 @@ const placeWords = (): Word[] =>
     ),
   ]);
 
+const landmarkWords = () =>
+  Object.entries(LANDMARKS).flatMap(([name, words]) =>
+    wordsFor('landmark', [name], [{zh: name}, words]),
+  );
+
 /** The words for types, specialties and places. */
 export const vocabulary = once(() => {
-  const words = [...kindWords(), ...placeWords()];
+  const words = [...kindWords(), ...placeWords(), ...landmarkWords()];
   return {
     chinese: createDictionary(words.filter(word => word.sounds)),
     english: createDictionary(words.filter(word => !word.sounds)),

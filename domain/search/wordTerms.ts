@@ -1,18 +1,13 @@
 import type {Catalogue} from './catalogue';
 import {COST} from './costs';
-import type {Meaning, Word} from './dictionary';
+import type {Meaning, OnWord, Word} from './dictionary';
 import {follower} from './follow';
+import {findMisspeltWords} from './misspelt';
+import {childAtEnd, describedComplaints, withPhrases} from './phrases';
 import {isLetter, isWordEdge, type Query, type Step} from './query';
 import {noRows} from './rowSet';
 import {isKind, isPlace, type Term} from './term';
 import {vocabulary} from './vocabulary';
-
-type OnWord = (
-  meaning: Meaning,
-  from: number,
-  to: number,
-  cost: number,
-) => void;
 
 /** Fewer letters than this are more likely pinyin than the start of an English word. */
 const LIKELY_ENGLISH = 3;
@@ -42,10 +37,10 @@ function findChineseWords(query: Query, catalogue: Catalogue, onWord: OnWord) {
       step => step.characters + step.sounds,
     );
     for (const start of starts.join('')) {
-      for (word of vocabulary()
-        .chinese(start)
-        .concat(catalogue.streets()(start))) {
-        follow(word.text, word.sounds, from, 0);
+      for (const dictionary of [vocabulary().chinese, catalogue.streets()]) {
+        for (word of dictionary(start)) {
+          follow(word.text, word.sounds, from, 0);
+        }
       }
     }
   }
@@ -101,8 +96,14 @@ function withoutPartsOfKinds(terms: Term[]): Term[] {
 /** The query's words for types, specialties, places and streets, and those of English names. */
 export function wordTerms(query: Query, catalogue: Catalogue): Term[] {
   const terms = new Map<string, Term>();
-  const onWord: OnWord = (meaning, from, to, typingCost) => {
-    const {facet, values} = meaning;
+  const onWord: OnWord = (meaning, start, to, typingCost) => {
+    const {facet, values, ofChild} = meaning;
+    const from = ofChild
+      ? start - childAtEnd(query.text.slice(0, start))
+      : start;
+    if (ofChild && from === start) {
+      return;
+    }
     const isAlone = to - from === query.text.length;
     const cost =
       meaning.cost +
@@ -121,5 +122,18 @@ export function wordTerms(query: Query, catalogue: Catalogue): Term[] {
   };
   findChineseWords(query, catalogue, onWord);
   findEnglishWords(query, catalogue, onWord);
-  return withoutPartsOfKinds([...terms.values()]);
+  if (
+    ![...terms.values()].some(
+      term =>
+        term.facet === 'specialty' &&
+        term.cost === COST.plain &&
+        term.to === query.text.length,
+    )
+  ) {
+    findMisspeltWords(query, onWord);
+  }
+  const words = withoutPartsOfKinds([...terms.values()]);
+  return [...words, ...describedComplaints(words, query.text)].flatMap(term =>
+    withPhrases(term, query.text),
+  );
 }

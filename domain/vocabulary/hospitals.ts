@@ -32,7 +32,7 @@ export const HOSPITALS: Record<string, HospitalNames> = {
   '0501110514': {
     displayName: '三軍總醫院',
     nameEn: 'Tri-Service General Hospital',
-    aliases: ['三總', '內湖三總', 'TSGH'],
+    aliases: ['三總', '內湖三總', '三總汀州院區', '陸軍總醫院', 'TSGH'],
   },
   '0601160016': {
     nameEn: 'Taipei Veterans General Hospital',
@@ -140,7 +140,24 @@ export const HOSPITALS: Record<string, HospitalNames> = {
   // Regional hospitals
   '0101090517': {
     nameEn: 'Taipei City Hospital',
-    aliases: ['北市聯醫', '聯醫', '台北市聯醫', 'TPECH'],
+    aliases: [
+      '北市聯醫',
+      '聯醫',
+      '台北市聯醫',
+      'TPECH',
+      // Its campuses share one NHI code, and so one entry.
+      ...'中興 仁愛 和平 婦幼 忠孝 陽明 松德'
+        .split(' ')
+        .flatMap(campus => [`${campus}院區`, `${campus}醫院`]),
+      '和平婦幼院區',
+      '林森中醫昆明院區',
+      ...'Zhongxing Renai Heping Fuyou Zhongxiao Yangming Songde'
+        .split(' ')
+        .flatMap(campus => [
+          `${campus} Hospital`,
+          `Taipei City Hospital ${campus} Branch`,
+        ]),
+    ],
   },
   '0102020011': {
     nameEn: 'Kaohsiung Municipal United Hospital',

@@ -1,4 +1,5 @@
 // Model-written. The official Chinese and English names count too, with or without their ending.
+import type {Position} from '../distance';
 import type {RegionCode} from '../regions';
 import type {Synonyms} from './searchWords';
 
@@ -20,10 +21,10 @@ export const REGION_WORDS: Partial<Record<RegionCode, Synonyms>> = {
 
 /** Well-known neighbourhoods, and older spellings still on signs. */
 export const DISTRICT_WORDS: Record<string, Synonyms> = {
-  士林區: {zh: '天母', en: 'Shihlin'},
+  士林區: {zh: '天母', en: 'Shihlin, Tianmu'},
   北投區: {zh: '石牌', en: 'Peitou'},
   文山區: {zh: '木柵 景美'},
-  萬華區: {zh: '西門町 艋舺'},
+  萬華區: {zh: '西門町 艋舺 龍山寺', en: 'Ximending'},
   板橋區: {en: 'Banciao, Panchiao'},
   中和區: {en: 'Jhonghe'},
   新店區: {en: 'Sindian'},
@@ -37,4 +38,23 @@ export const DISTRICT_WORDS: Record<string, Synonyms> = {
   琉球鄉: {zh: '小琉球'},
   綠島鄉: {en: 'Green Island'},
   蘭嶼鄉: {en: 'Orchid Island'},
+};
+
+const station = (zh: string, en: string, lat: number, lng: number) => ({
+  zh: `${zh}車站 ${zh}火車站`,
+  en: `${en} Station, ${en} Main Station, ${en} Train Station`,
+  lat,
+  lng,
+});
+
+/** Meeting points that no district stands for. Each finds the places within a short walk. */
+export const LANDMARKS: Record<string, Synonyms & Position> = {
+  基隆站: station('基隆', 'Keelung', 25.133, 121.739),
+  北車: station('台北', 'Taipei', 25.048, 121.517),
+  新竹站: station('新竹', 'Hsinchu', 24.802, 120.972),
+  台中站: station('台中', 'Taichung', 24.137, 120.686),
+  嘉義站: station('嘉義', 'Chiayi', 23.479, 120.441),
+  台南站: station('台南', 'Tainan', 22.997, 120.213),
+  高雄站: station('高雄', 'Kaohsiung', 22.639, 120.302),
+  台北101: {en: 'Taipei 101', lat: 25.034, lng: 121.565},
 };

@@ -19,6 +19,10 @@ test.each([
   ['anxin den', '[Anxin Den]tal Clinic'],
   ['ent', 'Anxin Dental Clinic'],
   ['家醫科', '中山醫院'],
+  ['小兒科', '蕭耳鼻喉科診所'],
+  ['家醫科', '部立嘉義醫院'],
+  ['中醫', '臺大癌醫中心'],
+  ['晴禾電話', '[晴禾]診所'],
   ['eye', '諾貝爾眼科'],
   ['', '晴禾診所'],
 ])('%s marks %s', (query, expected) => {

@@ -32,7 +32,7 @@ test('the pages hold what scoring every place gives: once each, better first, th
   const catalogue = createCatalogue(rows.length, column, column);
   fc.assert(
     fc.property(anyQuery, anyPosition, (q, origin) => {
-      const {costOf} = match(catalogue, {q});
+      const {costOf} = match(catalogue, {q}, row => open[row], NOW);
       const rankOf = place => [
         costOf(open.indexOf(place)),
         place.lat === null ? 1e9 : Number(distanceKm(origin, place).toFixed(5)),

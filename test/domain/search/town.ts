@@ -1,3 +1,4 @@
+import {createSearchIndex} from '../../../domain/search/searchIndex';
 import {aFacility} from '../../support/fixtures';
 
 export const NOW = new Date('2027-03-02T10:00:00+08:00');
@@ -91,3 +92,27 @@ export const TOWN = [
     ...place,
   });
 });
+
+/** Searches these places, each farther from HERE than the last, and gives the names found. */
+export function finderOf(places) {
+  const index = createSearchIndex(
+    Object.entries(places).map(([name, fields], at) =>
+      aFacility({
+        name,
+        displayName: name,
+        nameEn: 'Place',
+        specialties: [],
+        hours: [],
+        usualWeek: null,
+        lat: HERE.lat + at / 1000,
+        lng: HERE.lng,
+        ...fields,
+      }),
+    ),
+  );
+  return (q, filters, now = NOW) =>
+    index
+      .search({q, ...filters, ...HERE}, now)
+      .hits.map(hit => hit.facility.displayName)
+      .join(' ');
+}

@@ -1,5 +1,6 @@
 import {createSearchIndex} from '../../../domain/search/searchIndex';
 import {DISTRICTS} from '../../../domain/vocabulary/districts';
+import {CHILD_COMPLAINTS} from '../../../domain/vocabulary/phraseWords';
 import {DISTRICT_WORDS} from '../../../domain/vocabulary/placeWords';
 import {SPECIALTY_WORDS} from '../../../domain/vocabulary/searchWords';
 import {SPECIALTIES} from '../../../domain/vocabulary/specialties';
@@ -106,7 +107,9 @@ test('the longest name that can be typed is found', () => {
 
 test('the vocabulary names only specialties and districts that exist', () => {
   expect(Object.keys(SPECIALTIES)).toEqual(
-    expect.arrayContaining(Object.keys(SPECIALTY_WORDS)),
+    expect.arrayContaining(
+      Object.keys({...SPECIALTY_WORDS, ...CHILD_COMPLAINTS}),
+    ),
   );
   expect(Object.values(DISTRICTS).flatMap(Object.keys)).toEqual(
     expect.arrayContaining(Object.keys(DISTRICT_WORDS)),
