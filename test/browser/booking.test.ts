@@ -112,6 +112,21 @@ test('acceptance 7: a slot taken meanwhile says "Slot just filled", and the list
   await expect(phone.role('radio', '11:00 1 left')).toBeShown();
 });
 
+test('a relative added while booking becomes the patient', async () => {
+  const clinic = await clinicWith(['08', '10:00']);
+  const account = await world.signIn();
+  const phone = await world.open(`/places/${clinic.id}/book`, {account});
+
+  await phone.role('radio', '10:00').click();
+  await phone.button('Add a family member').click();
+  await phone.role('textbox', 'Name').fill('Mum');
+  await phone.button('Save').click();
+  await phone.button('Confirm booking').click();
+  await expect(async () =>
+    (await account.backend.appointments()).map(({memberName}) => memberName),
+  ).toBecome(['Mum']);
+});
+
 test('a visit under way follows the queue, and is cancelled only by phone', async () => {
   const clinic = await clinicWith(['07', '10:00']);
   const account = await world.signIn();
