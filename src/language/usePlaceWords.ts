@@ -5,6 +5,7 @@ import {formatPhone} from '../../domain/phone/formatPhone';
 import {REGIONS, type RegionCode} from '../../domain/regions';
 import {DISTRICTS} from '../../domain/vocabulary/districts';
 import {SPECIALTIES} from '../../domain/vocabulary/specialties';
+import {streetInEnglish} from './streetInEnglish';
 
 /** Joins the parts of a detail line, leaving out those that are absent. */
 export const dotted = (...parts: (string | false | null | undefined)[]) =>
@@ -31,6 +32,8 @@ export function usePlaceWords() {
           : region(code).replace(/ City$/, ''),
       district: (code: RegionCode, name: string) =>
         (english && DISTRICTS[code][name]) || name,
+      street: (name: string | null) =>
+        english && name ? streetInEnglish(name) : name,
       specialty,
       /** The name for a screen reader or a sentence. Signs show `displayName`. */
       spokenName: (place: Pick<FacilitySummary, 'displayName' | 'nameEn'>) =>

@@ -17,7 +17,7 @@ export function useWhereWords() {
     const parts = [
       include.region && words.shortRegion(regionCode),
       district && shorten(words.district(regionCode, district)),
-      include.street && street,
+      include.street && words.street(street),
     ].filter(Boolean);
     return words.english ? parts.reverse().join(', ') : parts.join('');
   };

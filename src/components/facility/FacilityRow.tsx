@@ -3,18 +3,19 @@ import {StyleSheet, View} from 'react-native';
 import type {FacilitySummary} from '../../../domain/contract/facility';
 import {useLanguage} from '../../language/LanguageProvider';
 import {useOpenFacility} from '../../network/facilities/useOpenFacility';
-import {TOUCH} from '../../styles/theme';
+import {TOUCH, useTheme} from '../../styles/theme';
 import {AppText} from '../AppText';
 import {IconTile} from '../Icon';
 import {Touchable} from '../Touchable';
 import {CallButton} from './CallButton';
+import {Highlighted} from './Highlighted';
 import {TYPE_LOOKS} from './typeLooks';
 import {VerifiedBadge} from './VerifiedBadge';
 
 interface Props {
   facility: FacilitySummary;
-  /** In place of the plain name, to mark what a search matched. */
-  name?: ReactNode;
+  /** What was searched for, to mark it in the names. */
+  query?: string;
   /** The quiet line under the name. */
   detail: ReactNode;
   /** The last line: opening status, number, tags. */
@@ -30,7 +31,7 @@ interface Props {
 /** A place in any list. In English it keeps the Chinese name on its sign, with the romanised one below. */
 export function FacilityRow({
   facility,
-  name = facility.displayName,
+  query = '',
   detail,
   children,
   leading,
@@ -38,6 +39,7 @@ export function FacilityRow({
   onPress,
 }: Props) {
   const openFacility = useOpenFacility();
+  const {largeType} = useTheme();
   const english = useLanguage() === 'en';
   return (
     <View style={styles.row}>
@@ -48,10 +50,16 @@ export function FacilityRow({
         {!leading && <IconTile {...TYPE_LOOKS[facility.type]} />}
         <View style={styles.words}>
           <View style={styles.name}>
-            <AppText variant="strong">{name}</AppText>
+            <AppText variant="strong">
+              <Highlighted text={facility.displayName} query={query} />
+            </AppText>
             {facility.verified && <VerifiedBadge />}
           </View>
-          {english && <AppText variant="note">{facility.nameEn}</AppText>}
+          {english && (
+            <AppText variant="note">
+              <Highlighted text={facility.nameEn} query={query} shortest={2} />
+            </AppText>
+          )}
           <AppText variant="note" color="quiet">
             {detail}
           </AppText>
@@ -60,7 +68,8 @@ export function FacilityRow({
           )}
         </View>
       </Touchable>
-      {trailing}
+      {/* A row can be taller than the screen at large type, so its button keeps beside the name. */}
+      <View style={largeType && styles.besideName}>{trailing}</View>
     </View>
   );
 }
@@ -75,6 +84,7 @@ const styles = StyleSheet.create({
     gap: 10,
     paddingVertical: 10,
   },
+  besideName: {alignSelf: 'flex-start', paddingVertical: 12},
   words: {flex: 1},
   name: {flexDirection: 'row', alignItems: 'center', gap: 4},
   lastLine: {

@@ -22,7 +22,7 @@ export function PlaceRow({facility, queue, origin, emergency}: Props) {
       facility={facility}
       detail={dotted(
         words.kind(facility),
-        facility.street,
+        words.street(facility.street),
         distanceText(origin, facility),
       )}>
       <StatusTags facility={facility} queue={queue} emergency={emergency} />

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {FacilitySummary} from '../../../domain/contract/facility';
 import {dotted, usePlaceWords} from '../../language/usePlaceWords';
+import {useWhereWords} from '../../language/useWhereWords';
 import {useSearch} from '../../network/facilities/useSearch';
 import {useFavourites} from '../../network/favourites/useFavourites';
 import {useDebounced} from '../../shared/hooks/useDebounced';
@@ -91,6 +92,7 @@ interface PlacesProps extends Choice {
 
 function Places({query, places, ifNone, chosenId, onChoose}: PlacesProps) {
   const words = usePlaceWords();
+  const where = useWhereWords();
   if (!places) {
     return query.error ? (
       <FailureRow error={query.error} onRetry={query.refetch} />
@@ -112,8 +114,7 @@ function Places({query, places, ifNone, chosenId, onChoose}: PlacesProps) {
         facility={place}
         detail={dotted(
           words.kind(place),
-          words.shortRegion(place.regionCode),
-          place.district && words.district(place.regionCode, place.district),
+          where(place, {region: true, street: true}),
         )}
         trailing={place.id === chosenId && <Icon icon={Check} />}
         onPress={() => onChoose(place)}

@@ -15,6 +15,7 @@ import {SaveFailure} from '../../components/states/Failure';
 import {useMemberName} from '../../language/useMemberName';
 import {dotted} from '../../language/usePlaceWords';
 import {useVisitTime} from '../../language/useVisitTime';
+import {useWhereWords} from '../../language/useWhereWords';
 import type {useBook} from '../../network/appointments/useBook';
 import {failureOf, NoReplyError} from '../../network/failure';
 import {useOnline} from '../../shared/services';
@@ -44,6 +45,7 @@ export function BookingForm({
   const online = useOnline();
   const visitTime = useVisitTime();
   const nameOf = useMemberName();
+  const where = useWhereWords()(facility, {region: true, street: true});
   const [date, setDate] = useState(days.find(hasPlace)?.date);
   const [slotId, setSlotId] = useState<string>();
   const [memberId, setMemberId] = useState(firstMemberId);
@@ -82,7 +84,7 @@ export function BookingForm({
     <>
       <Body onRefresh={onRefresh}>
         <RowsCard>
-          <FacilityRow facility={facility} detail={facility.address} />
+          <FacilityRow facility={facility} detail={where} />
         </RowsCard>
         <Section title={t('booking.patient')}>
           <MemberChips

@@ -15,6 +15,7 @@ import {RowsCard} from '../../components/Card';
 import {Icon, type IconShape} from '../../components/Icon';
 import {Touchable, type TouchableProps} from '../../components/Touchable';
 import {dotted, usePlaceWords} from '../../language/usePlaceWords';
+import {useWhereWords} from '../../language/useWhereWords';
 import type {KnownFacility} from '../../network/facilities/useFacilityPage';
 import {useFailureToast, useToast} from '../../shared/messages/toasts';
 import {useServices} from '../../shared/services';
@@ -26,7 +27,9 @@ export function DetailsCard({facility}: {facility: KnownFacility}) {
   const {device} = useServices();
   const toast = useToast();
   const tellFailure = useFailureToast();
-  const phone = usePlaceWords().phone(facility);
+  const words = usePlaceWords();
+  const phone = words.phone(facility);
+  const where = useWhereWords()(facility, {region: true, street: true});
   const distance = useDistanceWords(facility);
   const {name, displayName, address, closed} = facility;
   // Of a place that has closed down, only where it stood is still true.
@@ -50,7 +53,8 @@ export function DetailsCard({facility}: {facility: KnownFacility}) {
     <RowsCard>
       <Detail
         icon={MapPin}
-        text={address}
+        // The Chinese stays, to show a driver or paste into a map.
+        text={words.english ? `${address}\n${where}` : address}
         note={distance}
         action={copying(address, t('clinic.copyAddress'))}
       />

@@ -39,7 +39,7 @@ export const BookRow = memo(function PlaceInBook({
     <View style={[styles.row, besideIndex && styles.besideIndex]}>
       <FacilityRow
         facility={facility}
-        name={<Highlighted text={facility.displayName} query={query} />}
+        query={query}
         detail={
           <Highlighted
             text={dotted(words.kind(facility), where)}

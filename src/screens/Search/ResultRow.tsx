@@ -38,7 +38,7 @@ export const ResultRow = memo(function Result({
   return (
     <FacilityRow
       facility={hit}
-      name={<Highlighted text={hit.displayName} query={q} />}
+      query={q}
       detail={
         <>
           <Highlighted
