@@ -110,6 +110,15 @@ test('filters mix, the map keeps them, and a search is remembered', async () => 
   expect(await box.inputValue()).toBe('dentist');
 });
 
+test('"Find a clinic to book" lists those that can be booked, and marks an English name', async () => {
+  const phone = await world.open('/appointments');
+  await phone.button('Find a clinic to book').click();
+  await expect(() => listed(phone)).toBecome(['Booked Dental']);
+
+  await phone.role('searchbox').fill('booked');
+  await expect(phone.text('Booked', {exact: true})).toBeShown();
+});
+
 test('pages follow one another with no repeat or gap, also after one fails', async () => {
   const phone = await world.open('/search?q=眼科');
   await expect(phone.button(/^Call Eye 0,/)).toBeShown();

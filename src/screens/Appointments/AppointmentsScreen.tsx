@@ -11,6 +11,7 @@ import {TAB_ROLE, Touchable} from '../../components/Touchable';
 import {useAskToSignIn} from '../../shared/session/useAskToSignIn';
 import {useSession} from '../../shared/session/useSession';
 import {themedStyles, TOUCH} from '../../styles/theme';
+import {FindClinicButton} from './FindClinicButton';
 import {VisitList} from './VisitList';
 
 const PERIODS = ['upcoming', 'past'] as const;
@@ -54,6 +55,7 @@ export function AppointmentsScreen() {
             title={t('appointments.guest')}
             message={t('appointments.guestMessage')}>
             <Button label={t('common.signIn')} onPress={() => askToSignIn()} />
+            <FindClinicButton kind="tinted" />
           </NoticeCard>
         </Body>
       )}

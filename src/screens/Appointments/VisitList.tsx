@@ -1,10 +1,8 @@
-import {useNavigation} from '@react-navigation/native';
 import {FlashList} from '@shopify/flash-list';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {isUpcoming, soonestFirst} from '../../../domain/booking/visits';
-import {Button} from '../../components/Button';
 import {ListCell} from '../../components/ListCell';
 import {NoticeCard} from '../../components/NoticeCard';
 import {Body} from '../../components/Screen';
@@ -12,15 +10,14 @@ import {SavedDataBanner} from '../../components/states/Failure';
 import {PendingBody} from '../../components/states/QueryBody';
 import {VisitCard} from '../../components/visit/VisitCard';
 import {useAppointments} from '../../network/appointments/useAppointments';
-import {ROUTES} from '../../routes/names';
 import {useNow} from '../../shared/hooks/useNow';
 import {usePullToRefresh} from '../../shared/hooks/usePullToRefresh';
 import {GUTTER} from '../../styles/theme';
+import {FindClinicButton} from './FindClinicButton';
 import {VisitActions} from './VisitActions';
 
 export function VisitList({period}: {period: 'upcoming' | 'past'}) {
   const {t} = useTranslation();
-  const navigation = useNavigation();
   const now = useNow();
   const query = useAppointments();
   const pull = usePullToRefresh(query.refetch);
@@ -43,10 +40,7 @@ export function VisitList({period}: {period: 'upcoming' | 'past'}) {
         icon={CalendarCheck}
         title={t(`appointments.none.${period}`)}
         message={t('appointments.noneHint')}>
-        <Button
-          label={t('appointments.find')}
-          onPress={() => navigation.navigate(ROUTES.Search, {booking: 'true'})}
-        />
+        <FindClinicButton />
       </NoticeCard>
     </Body>
   ) : (

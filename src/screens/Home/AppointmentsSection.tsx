@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import {useTranslation} from 'react-i18next';
 import {TextButton} from '../../components/Button';
@@ -13,6 +14,7 @@ import {useOpenTab} from '../../routes/useOpenTab';
 
 export function AppointmentsSection() {
   const {t} = useTranslation();
+  const navigation = useNavigation();
   const openTab = useOpenTab();
   const {visits, query} = useVisitsForHome();
 
@@ -37,7 +39,10 @@ export function AppointmentsSection() {
             <ListRow
               icon={CalendarCheck}
               title={t('appointments.none.upcoming')}
-              note={t('appointments.noneHint')}
+              note={t('appointments.find')}
+              onPress={() =>
+                navigation.navigate(ROUTES.Search, {booking: 'true'})
+              }
             />
           )}
         </RowsCard>

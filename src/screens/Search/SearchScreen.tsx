@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
-import {facilityType} from '../../../domain/contract/facility';
+import {searchFilters} from '../../../domain/contract/search';
 import {isSearchable} from '../../../domain/searchRules';
 import {Header} from '../../components/Header';
 import {Body, Screen} from '../../components/Screen';
@@ -20,6 +20,17 @@ import {useRememberSearch} from './useRememberSearch';
 
 const KEYSTROKE_MS = 150;
 
+const CHOICES = searchFilters.omit({q: true}).shape;
+
+/** Each filter that a link gets right. */
+const choicesIn = (params: Record<string, unknown>): Choices =>
+  Object.fromEntries(
+    Object.entries(CHOICES).map(([name, rule]) => [
+      name,
+      rule.safeParse(params[name]).data,
+    ]),
+  );
+
 /** A new link starts a new search. */
 export const SearchScreen = ({route}: ScreenProps<'Search'>) => (
   <Search key={JSON.stringify(route.params)} start={route.params} />
@@ -30,11 +41,7 @@ function Search({start = {}}: {start: StackParams['Search']}) {
   const online = useOnline();
   const {largeType} = useTheme();
   const [typed, setTyped] = useState(String(start.q ?? ''));
-  const [choices, setChoices] = useState<Choices>({
-    type: facilityType.safeParse(start.type).data,
-    openNow: start.openNow === 'true' || undefined,
-    emergency: start.emergency === 'true' || undefined,
-  });
+  const [choices, setChoices] = useState(() => choicesIn(start));
   const [view, setView] = useState<ResultView>('list');
   const [timesRecalled, setTimesRecalled] = useState(0);
 
