@@ -1,17 +1,20 @@
 import {useNavigation} from '@react-navigation/native';
 import BellPlus from 'lucide-react-native/icons/bell-plus';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import Phone from 'lucide-react-native/icons/phone';
 import Search from 'lucide-react-native/icons/search';
 import Share2 from 'lucide-react-native/icons/share-2';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {FacilitySummary} from '../../../domain/contract/facility';
 import {Button} from '../../components/Button';
+import {CallButton} from '../../components/facility/CallButton';
 import {FavouriteStar} from '../../components/facility/FavouriteStar';
 import {IconButton} from '../../components/IconButton';
 import {Footer} from '../../components/Screen';
 import {usePlaceWords} from '../../language/usePlaceWords';
 import {ROUTES} from '../../routes/names';
+import {useCall} from '../../shared/hooks/useCall';
 import {useFailureToast} from '../../shared/messages/toasts';
 import {useServices} from '../../shared/services';
 import {useTheme} from '../../styles/theme';
@@ -50,7 +53,8 @@ export function FooterActions({facility}: Props) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {largeType} = useTheme();
-  const {id: facilityId, type, closed, bookingEnabled} = facility;
+  const {callPlace} = useCall();
+  const {id: facilityId, type, closed, bookingEnabled, phone} = facility;
 
   if (closed) {
     return (
@@ -69,18 +73,27 @@ export function FooterActions({facility}: Props) {
     label: t('clinic.addReminder'),
     onPress: () => navigation.navigate(ROUTES.ReminderForm, {facilityId}),
   };
+  // At large type one label fits, and the name pushes the page's own call button out of sight.
   return (
     <Footer>
       <View style={styles.buttons}>
-        {/* Stacked at large type, two buttons would take a quarter of a small screen. */}
-        {largeType && bookingEnabled ? (
+        {largeType && (bookingEnabled || phone) ? (
           <IconButton color="brand" ground="tint" {...reminder} />
         ) : (
           <Button kind="tinted" style={styles.button} {...reminder} />
         )}
+        {largeType && bookingEnabled && <CallButton facility={facility} />}
+        {largeType && !bookingEnabled && phone !== null && (
+          <Button
+            icon={Phone}
+            label={t('facility.call')}
+            style={styles.button}
+            onPress={() => callPlace(facility)}
+          />
+        )}
         {bookingEnabled && (
           <Button
-            icon={CalendarPlus}
+            icon={largeType ? undefined : CalendarPlus}
             label={t('clinic.book')}
             style={styles.button}
             onPress={() => navigation.navigate(ROUTES.Booking, {facilityId})}
