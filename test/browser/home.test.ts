@@ -108,7 +108,7 @@ test('nearby names its origin, and location is asked for only on request', async
   expect(await phone.button(/^Call/).count()).toBe(5);
   expect(await phone.page.locator('dialog').count()).toBe(0);
 
-  await phone.button('Use my position').click();
+  await phone.button('Near me').click();
   await phone.answer('Allow');
   await expect(phone.text('from your position')).toBeShown();
   await expect(phone.button(/松菸診所.*0\.2 km/)).toBeShown();

@@ -1,18 +1,13 @@
 import {useNavigation} from '@react-navigation/native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import Clock from 'lucide-react-native/icons/clock';
-import Hospital from 'lucide-react-native/icons/hospital';
-import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import Siren from 'lucide-react-native/icons/siren';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
 import type {SearchHit} from '../../../domain/contract/search';
 import {distanceText} from '../../../domain/distance';
-import {EMERGENCY_NUMBER} from '../../../domain/helplines';
 import {isOpen} from '../../../domain/hours';
 import {taiwanTime} from '../../../domain/taiwanTime';
+import {AmbulanceRow} from '../../components/AmbulanceRow';
 import {TextButton} from '../../components/Button';
 import {RowsCard} from '../../components/Card';
 import {FacilityRow} from '../../components/facility/FacilityRow';
@@ -31,12 +26,10 @@ import {
 import {useFavourites} from '../../network/favourites/useFavourites';
 import {ROUTES} from '../../routes/names';
 import {useOpenTab} from '../../routes/useOpenTab';
-import {useCall} from '../../shared/hooks/useCall';
 import {useNow} from '../../shared/hooks/useNow';
-import {useRegionByPosition} from '../../shared/hooks/useRegionByPosition';
-import {useOrigin} from '../../shared/hooks/useWhereabouts';
 import {useRegion} from '../../shared/redux/hooks';
 import {useOnline} from '../../shared/services';
+import {NearbyShortcuts} from './NearbyShortcuts';
 
 /** Leaves a person's own visits and favourites on the first screenful. */
 const FOLDED_COUNT = 2;
@@ -69,6 +62,7 @@ export function NearbySection() {
           onPress={() => openTab({screen: ROUTES.Map})}
         />
       }>
+      <NearbyShortcuts />
       {data || error ? (
         <RowsCard>
           {data?.clinics
@@ -99,13 +93,13 @@ export function NearbySection() {
           {error && (online || !data) && (
             <FailureRow error={error} onRetry={refetch} />
           )}
-          <Shortcuts
-            onUnfold={
-              folded && data && data.clinics.length > FOLDED_COUNT
-                ? () => setUnfolded(true)
-                : undefined
-            }
-          />
+          {folded && data && data.clinics.length > FOLDED_COUNT && (
+            <TextButton
+              icon={ChevronDown}
+              label={t('search.more')}
+              onPress={() => setUnfolded(true)}
+            />
+          )}
         </RowsCard>
       ) : (
         <SkeletonRows
@@ -118,73 +112,11 @@ export function NearbySection() {
   );
 }
 
-function Shortcuts({onUnfold}: {onUnfold?: () => void}) {
-  const {t} = useTranslation();
-  const navigation = useNavigation();
-  const {isPosition} = useOrigin();
-  const locating = useRegionByPosition();
-  return (
-    <View style={styles.shortcuts}>
-      <TextButton
-        icon={Clock}
-        label={t('home.nearby.openNow')}
-        onPress={() =>
-          navigation.navigate(ROUTES.Search, {type: 'clinic', openNow: 'true'})
-        }
-      />
-      {!isPosition && (
-        <TextButton
-          icon={LocateFixed}
-          label={t(
-            locating.isPending ? 'region.locating' : 'home.nearby.locate',
-          )}
-          disabled={locating.isPending}
-          onPress={() => locating.mutate()}
-        />
-      )}
-      {onUnfold && (
-        <TextButton
-          icon={ChevronDown}
-          label={t('home.nearby.more')}
-          onPress={onUnfold}
-        />
-      )}
-    </View>
-  );
-}
-
 function WhenNoneIsOpen({clinics}: {clinics: SearchHit[]}) {
-  const {t} = useTranslation();
-  const navigation = useNavigation();
-  const {dial} = useCall();
   const now = taiwanTime(useNow());
-  if (clinics.some(clinic => isOpen(clinic, now))) {
-    return null;
-  }
-  return (
+  return clinics.some(clinic => isOpen(clinic, now)) ? null : (
     <RowsCard>
-      <ListRow
-        icon={Hospital}
-        tone="blue"
-        title={t('home.nearby.emergencyRooms')}
-        onPress={() => navigation.navigate(ROUTES.Search, {emergency: 'true'})}
-      />
-      <ListRow
-        icon={Siren}
-        tone="danger"
-        title={t('home.nearby.emergency')}
-        note={t('home.nearby.emergencyHint')}
-        onPress={() => dial(EMERGENCY_NUMBER)}
-      />
+      <AmbulanceRow />
     </RowsCard>
   );
 }
-
-const styles = StyleSheet.create({
-  shortcuts: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: 12,
-  },
-});

@@ -11,6 +11,7 @@ import {Button} from '../../components/Button';
 import {CARD_PADDING, Divider, RowsCard} from '../../components/Card';
 import {ListCell} from '../../components/ListCell';
 import {ListRow} from '../../components/ListRow';
+import {LocateChip} from '../../components/LocateChip';
 import {FailureRow, SavedDataBanner} from '../../components/states/Failure';
 import {Spinner} from '../../components/states/Loading';
 import type {
@@ -69,6 +70,9 @@ export function ResultList({results, search, origin, onChoose}: Props) {
             error={search.isRefetchError ? search.error : null}
             onRetry={search.refetch}
           />
+          {(filters.openNow || filters.emergency) && !filters.region && (
+            <LocateChip />
+          )}
           <UrgentHelp results={results} origin={origin} onChoose={onChoose} />
           {/* Brings a gap only when something stands above it. */}
           <View />

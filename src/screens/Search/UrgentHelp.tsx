@@ -1,16 +1,14 @@
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import Moon from 'lucide-react-native/icons/moon';
-import Siren from 'lucide-react-native/icons/siren';
 import {useTranslation} from 'react-i18next';
 import type {Position} from '../../../domain/distance';
-import {EMERGENCY_NUMBER} from '../../../domain/helplines';
 import {isPublicHoliday} from '../../../domain/holidays';
 import {isAnyNear} from '../../../domain/searchRules';
 import {taiwanTime} from '../../../domain/taiwanTime';
+import {AmbulanceRow} from '../../components/AmbulanceRow';
 import {AppText} from '../../components/AppText';
 import {Banner} from '../../components/Banner';
 import {RowsCard} from '../../components/Card';
-import {ListRow} from '../../components/ListRow';
 import {Section} from '../../components/Section';
 import {FailureRow} from '../../components/states/Failure';
 import {SkeletonRows} from '../../components/states/Loading';
@@ -18,7 +16,6 @@ import {
   useSearch,
   type SearchResults,
 } from '../../network/facilities/useSearch';
-import {useCall} from '../../shared/hooks/useCall';
 import {useNow} from '../../shared/hooks/useNow';
 import type {Choices} from './FilterChips';
 import {ResultRow} from './ResultRow';
@@ -40,7 +37,7 @@ export function UrgentHelp({
   const {t} = useTranslation();
   const holiday = isPublicHoliday(taiwanTime(useNow()).date);
   if (!filters.openNow) {
-    return filters.emergency ? <Ambulance /> : null;
+    return filters.emergency ? <AmbulanceCard /> : null;
   }
 
   const {type, specialty, region, booking, verified} = filters;
@@ -69,7 +66,7 @@ export function UrgentHelp({
           action={action}
         />
       )}
-      <Ambulance />
+      <AmbulanceCard />
       <EmergencyRooms origin={origin} />
       {hits.length > 0 && (
         <AppText role="heading" variant="title">
@@ -80,21 +77,11 @@ export function UrgentHelp({
   );
 }
 
-function Ambulance() {
-  const {t} = useTranslation();
-  const {dial} = useCall();
-  return (
-    <RowsCard>
-      <ListRow
-        icon={Siren}
-        tone="danger"
-        title={t('home.nearby.emergency')}
-        note={t('home.nearby.emergencyHint')}
-        onPress={() => dial(EMERGENCY_NUMBER)}
-      />
-    </RowsCard>
-  );
-}
+const AmbulanceCard = () => (
+  <RowsCard>
+    <AmbulanceRow />
+  </RowsCard>
+);
 
 function EmergencyRooms({origin}: Pick<Props, 'origin'>) {
   const {t} = useTranslation();
