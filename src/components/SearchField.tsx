@@ -3,7 +3,7 @@ import Search from 'lucide-react-native/icons/search';
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View, type TextInput} from 'react-native';
-import {RADIUS, themedStyles} from '../styles/theme';
+import {RADIUS, themedStyles, useTheme} from '../styles/theme';
 import {AppText} from './AppText';
 import {Icon} from './Icon';
 import {IconButton} from './IconButton';
@@ -60,12 +60,13 @@ export function SearchField({onChangeText, ...props}: Props) {
 /** Looks like the search box, and leads to it. */
 export function SearchButton({style, ...props}: TouchableProps) {
   const {t} = useTranslation();
+  const {largeType} = useTheme();
   const styles = useStyles();
   return (
     <Touchable style={[styles.field, styles.button, style]} {...props}>
       <Icon icon={Search} size={20} color="quiet" />
       <AppText color="quiet" maxScale={1.5}>
-        {t('common.searchPrompt')}
+        {t(largeType ? 'common.shortSearchPrompt' : 'common.searchPrompt')}
       </AppText>
     </Touchable>
   );

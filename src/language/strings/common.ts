@@ -24,6 +24,7 @@ export const common = {
     '搜尋診所、藥局、醫院或電話',
     'Clinic, pharmacy, hospital or number',
   ],
+  shortSearchPrompt: ['搜尋診所、藥局', 'Find a clinic'],
   couldNotLoad: ['暫時無法載入', 'This could not be loaded'],
   checkConnection: [
     '請檢查網路連線後再試一次。',

@@ -11,7 +11,7 @@ export const family = {
     'Add relatives or friends to log their water and book for them.',
   ],
   name: ['稱呼', 'Name'],
-  namePrompt: ['例如：媽媽', 'For example, Mum'],
+  namePrompt: ['例如：媽媽', 'e.g. Mum'],
   nameMissing: ['請填寫稱呼', 'Enter a name'],
   weight: ['體重（選填）', 'Weight (optional)'],
   weightFault: [

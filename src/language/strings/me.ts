@@ -10,7 +10,7 @@ export const me = {
   favourites: ['收藏', 'Favourites'],
   favouritesFigure: [
     '{{total}} 家 · 精選 {{pinned}}',
-    '{{total}} · {{pinned}} pinned',
+    '{{total}} saved · {{pinned}} pinned',
   ],
   reminders: ['提醒', 'Reminders'],
   remindersFigure: ['{{on}} 個開啟中', '{{on}} on'],

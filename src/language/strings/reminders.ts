@@ -111,7 +111,6 @@ export const reminders = {
     firstPickup: ['第 1 次領藥日', 'First pickup'],
     daysSupplied: ['每次給藥天數', 'Days supplied'],
     patient: ['用藥的人（選填）', 'Who it is for (optional)'],
-    patientPrompt: ['例如：媽媽', 'e.g. Mum'],
     time: ['提醒時間', 'Remind me at'],
     pickup: {
       second: ['第 2 次領藥', 'Second pickup'],

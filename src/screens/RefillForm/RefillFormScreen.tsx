@@ -135,7 +135,7 @@ export function RefillFormScreen() {
         <Card>
           <TextField
             label={t('reminders.refill.patient')}
-            placeholder={t('reminders.refill.patientPrompt')}
+            placeholder={t('family.namePrompt')}
             error={nameFault}
             onChangeText={patient => change({patient})}
           />
