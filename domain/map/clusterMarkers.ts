@@ -1,135 +1,113 @@
 import {FACILITY_TYPES, type FacilitySummary} from '../contract/facility';
 import type {Marker} from '../contract/markers';
 import type {Position} from '../distance';
-import {MAX_ZOOM, pointsPerDegree, type Viewport} from './viewport';
+import {gridFor, INSEPARABLE_DEGREES, isWithin} from './grid';
+import type {Viewport} from './viewport';
 
 type Place = Pick<
   FacilitySummary,
   'id' | 'type' | 'displayName' | 'lat' | 'lng'
 >;
-type LocatedPlace = Place & Position;
 
 interface Group extends Position {
-  places: LocatedPlace[];
+  rows: number[];
 }
 
-/** No two markers are closer than this many points, so each is a whole touch target. */
-const MARKER_SPACING = 46;
-const MAX_MARKERS = 1000;
+export type Layer = ReturnType<typeof layerOf>;
 
-/** On the map, a degree of latitude in Taiwan is this much longer than one of longitude. */
-const STRETCH = 1.09;
-
-const cellDegrees = (zoom: number) => MARKER_SPACING / pointsPerDegree(zoom);
-
-/** A marker gathers from three cells each way, so a group within this may never split. */
-const INSEPARABLE_DEGREES = 3 * cellDegrees(MAX_ZOOM);
-
-/** Square cells, fixed to the ground so that panning moves no cluster. */
-function gridOver(area: Viewport, size: number) {
-  const columnOf = (lng: number) => Math.floor(lng / size);
-  const rowOf = (lat: number) => Math.floor((lat * STRETCH) / size);
-  const left = columnOf(area.west);
-  const bottom = rowOf(area.south);
-  const columns = columnOf(area.east) - left + 1;
-  return {
-    size,
-    cellCount: columns * (rowOf(area.north) - bottom + 1),
-    cellOf: ({lat, lng}: Position) =>
-      (rowOf(lat) - bottom) * columns + columnOf(lng) - left,
-    neighbourSteps: [-columns, 0, columns].flatMap(row => [
-      row - 1,
-      row,
-      row + 1,
-    ]),
-  };
+/** Places laid out in columns, which are many times quicker to pass over than objects. */
+export function layerOf(places: readonly Place[]) {
+  const lats = new Float64Array(places.length);
+  const lngs = new Float64Array(places.length);
+  const types = new Uint8Array(places.length);
+  places.forEach(({lat, lng, type}, row) => {
+    // NaN lies in no area.
+    lats[row] = lat ?? NaN;
+    lngs[row] = lng ?? NaN;
+    types[row] = FACILITY_TYPES.indexOf(type);
+  });
+  return {places, lats, lngs, types};
 }
 
-/** The zoom's own grid, made coarser while the area is larger than any screen. */
-function gridFor(area: Viewport) {
-  let grid = gridOver(area, cellDegrees(Math.min(area.zoom, MAX_ZOOM)));
-  while (grid.cellCount > MAX_MARKERS) {
-    grid = gridOver(area, grid.size * 2);
+function groupOf({lats, lngs}: Layer, rows: number[]): Group {
+  let lat = 0;
+  let lng = 0;
+  for (const row of rows) {
+    lat += lats[row]!;
+    lng += lngs[row]!;
   }
-  return grid;
+  return {lat: lat / rows.length, lng: lng / rows.length, rows};
 }
-
-const isInside = (place: Place, area: Viewport): place is LocatedPlace =>
-  place.lat !== null &&
-  place.lat >= area.south &&
-  place.lat <= area.north &&
-  place.lng !== null &&
-  place.lng >= area.west &&
-  place.lng <= area.east;
-
-const groupOf = (places: LocatedPlace[]): Group => ({
-  lat: places.reduce((sum, {lat}) => sum + lat, 0) / places.length,
-  lng: places.reduce((sum, {lng}) => sum + lng, 0) / places.length,
-  places,
-});
-
-const isWithin = (degrees: number, a: Position, b: Position) =>
-  Math.abs(a.lng - b.lng) < degrees &&
-  Math.abs(a.lat - b.lat) * STRETCH < degrees;
 
 const rounded = (degrees: number) => Math.round(degrees * 1e6) / 1e6;
 
-function markerOf(group: Group): Marker {
-  const inseparable = group.places.every(place =>
-    isWithin(INSEPARABLE_DEGREES, place, group),
+function markerOf({places, lats, lngs, types}: Layer, group: Group): Marker {
+  const {rows} = group;
+  const firstType = types[rows[0]!]!;
+  const inseparable = rows.every(row =>
+    isWithin(INSEPARABLE_DEGREES, {lat: lats[row]!, lng: lngs[row]!}, group),
   );
   return {
     lat: rounded(group.lat),
     lng: rounded(group.lng),
-    count: group.places.length,
-    type:
-      FACILITY_TYPES.find(type =>
-        group.places.every(place => place.type === type),
-      ) ?? null,
-    places: inseparable
-      ? group.places.map(({id, type, displayName}) => ({
-          id,
-          type,
-          name: displayName,
-        }))
-      : [],
+    count: rows.length,
+    type: rows.every(row => types[row] === firstType)
+      ? FACILITY_TYPES[firstType]!
+      : null,
+    places: (inseparable ? rows : []).map(row => {
+      const {id, type, displayName} = places[row]!;
+      return {id, type, name: displayName};
+    }),
   };
 }
 
-/**
- * Markers whose counts add up to every place in the area. Text and filters make
- * each request's places differ, so this is one pass with no index to build.
- */
-export function clusterMarkers(
-  places: readonly Place[],
+function rowsByCell(
+  {lats, lngs}: Layer,
   area: Viewport,
-): Marker[] {
-  const grid = gridFor(area);
-  const cells = new Map<number, LocatedPlace[]>();
-  for (const place of places) {
-    if (isInside(place, area)) {
-      const cell = grid.cellOf(place);
-      if (!cells.get(cell)?.push(place)) {
-        cells.set(cell, [place]);
+  cellOf: (lat: number, lng: number) => number,
+) {
+  const {west, south, east, north} = area;
+  const cells = new Map<number, number[]>();
+  // The directory lists neighbours together, so a row is mostly in the last one's cell.
+  let lastCell = -1;
+  let rows: number[] = [];
+  for (let row = 0; row < lats.length; row++) {
+    const lat = lats[row]!;
+    const lng = lngs[row]!;
+    if (lat >= south && lat <= north && lng >= west && lng <= east) {
+      const cell = cellOf(lat, lng);
+      if (cell !== lastCell) {
+        lastCell = cell;
+        rows = cells.get(cell) ?? [];
+        cells.set(cell, rows);
       }
+      rows.push(row);
     }
   }
+  return cells;
+}
 
+/** Markers whose counts add up to every place in the area. */
+export function clusterLayer(layer: Layer, area: Viewport): Marker[] {
+  const grid = gridFor(area);
   // The fullest cells keep their spot, and take in neighbours that would overlap them.
-  const fullestFirst = [...cells].sort(
-    ([cellA, a], [cellB, b]) => b.length - a.length || cellA - cellB,
+  const fullestFirst = [...rowsByCell(layer, area, grid.cellOf)].sort(
+    (a, b) => b[1].length - a[1].length || a[0] - b[0],
   );
   const kept = new Map<number, Group>();
-  for (const [cell, members] of fullestFirst) {
-    const group = groupOf(members);
+  for (const [cell, rows] of fullestFirst) {
+    const group = groupOf(layer, rows);
     const host = grid.neighbourSteps
       .map(step => kept.get(cell + step))
       .find(other => other && isWithin(grid.size, group, other));
     if (host) {
-      host.places = host.places.concat(members);
+      host.rows = host.rows.concat(rows);
     } else {
       kept.set(cell, group);
     }
   }
-  return [...kept.values()].map(markerOf);
+  return [...kept.values()].map(group => markerOf(layer, group));
 }
+
+export const clusterMarkers = (places: readonly Place[], area: Viewport) =>
+  clusterLayer(layerOf(places), area);

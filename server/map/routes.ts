@@ -1,14 +1,18 @@
 import {Router} from 'express';
 import {markerRequest} from '../../domain/contract/markers';
 import {parseRequest} from '../../domain/contract/parseRequest';
-import {clusterMarkers} from '../../domain/map/clusterMarkers';
+import {clusterLayer} from '../../domain/map/clusterMarkers';
 import type {ServerContext} from '../context';
-import {createPlaceFinder} from './placeFinder';
+import {createLayers} from './layers';
 
 export function markerRoutes({directory, now}: ServerContext): Router {
-  const findPlaces = createPlaceFinder(directory);
+  const layerFor = createLayers(directory);
   return Router().get('/markers', (request, response) => {
-    const query = parseRequest(markerRequest, request.query);
-    response.json({items: clusterMarkers(findPlaces(query, now()), query)});
+    const {west, south, east, north, zoom, ...filters} = parseRequest(
+      markerRequest,
+      request.query,
+    );
+    const area = {west, south, east, north, zoom};
+    response.json({items: clusterLayer(layerFor(filters, now()), area)});
   });
 }
