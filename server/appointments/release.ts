@@ -4,28 +4,29 @@ import {inAccount} from '../account/inAccount';
 import type {ServerContext} from '../context';
 import type {Queryable} from '../database/pool';
 import {statement} from '../database/statement';
-import {selectAppointment, type AppointmentRow} from './appointments';
+import {appointmentsFrom, type AppointmentRow} from './appointments';
 
 const lockBooking = statement<[userId: string, id: string]>(
   'lock-booking',
   'SELECT lock_bookings(ARRAY[id]) FROM appointments WHERE user_id = $1 AND id = $2',
 );
 
-const markCancelled = statement<[id: string]>(
+// Gives the appointment as it was. If that may not be cancelled, the transaction rolls back.
+const markCancelled = statement<[userId: string, id: string], AppointmentRow>(
   'cancel-appointment',
-  `UPDATE appointments SET status = 'cancelled' WHERE id = $1`,
+  `WITH cancelled AS (UPDATE appointments SET status = 'cancelled' WHERE user_id = $1 AND id = $2)
+   ${appointmentsFrom('appointments')} WHERE user_id = $1 AND visit.id = $2`,
 );
 
 /** The database frees the place and turns the reminder off. */
 export const cancel = ({db, now}: ServerContext, userId: string, id: string) =>
   inAccount(db, userId, async (client): Promise<AppointmentRow> => {
     await lockBooking(client, userId, id);
-    const [appointment] = await selectAppointment(client, userId, id);
+    const [appointment] = await markCancelled(client, userId, id);
     if (!appointment) {
       throw notFound('appointment');
     }
     checkCancellation(appointment, now());
-    await markCancelled(client, id);
     return {...appointment, status: 'cancelled'};
   });
 
@@ -62,5 +63,7 @@ export async function releaseVisits(
 ) {
   await lockVisits(client, userId, memberId);
   await deleteFutureVisits(client, userId, memberId, now);
-  await unlinkReminders(client, userId, memberId);
+  if (memberId) {
+    await unlinkReminders(client, userId, memberId);
+  }
 }

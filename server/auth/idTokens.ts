@@ -3,6 +3,7 @@ import type {Provider, SignInRequest} from '../../domain/contract/account';
 import {ApiError} from '../../domain/contract/errors';
 import type {ServerServices} from '../context';
 import type {Queryable} from '../database/pool';
+import {statement} from '../database/statement';
 import {PROVIDER_RULES} from './providers';
 import {sha256} from './sha256';
 
@@ -69,14 +70,20 @@ export async function verifyIdToken(
   return payload;
 }
 
+const insertUsedToken = statement<
+  [claimsHash: Buffer, expiry?: number],
+  {isNew: true}
+>(
+  'insert-used-token',
+  `INSERT INTO used_id_tokens (claims_hash, expires_at) VALUES ($1, to_timestamp($2))
+   ON CONFLICT DO NOTHING RETURNING true AS "isNew"`,
+);
+
 /** A token is known by its claims, because one signature can be respelt as other valid ones. */
 export async function spendIdToken(client: Queryable, claims: JWTPayload) {
-  const {rowCount} = await client.query(
-    `INSERT INTO used_id_tokens (claims_hash, expires_at)
-     VALUES ($1, to_timestamp($2)) ON CONFLICT DO NOTHING`,
-    [sha256(JSON.stringify(claims)), claims.exp],
-  );
-  if (rowCount === 0) {
+  const claimsHash = sha256(JSON.stringify(claims));
+  const [added] = await insertUsedToken(client, claimsHash, claims.exp);
+  if (!added) {
     throw refusal('it has been used before');
   }
 }

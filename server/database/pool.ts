@@ -6,13 +6,20 @@ export type Database = pg.Pool;
 export type Queryable = Pick<pg.ClientBase, 'query'>;
 
 const {DATE, TIMESTAMPTZ} = pg.types.builtins;
-const parseInstant: (value: string) => Date =
-  pg.types.getTypeParser(TIMESTAMPTZ);
+
+/** A list holds hundreds, so PostgreSQL's usual spelling is rewritten without making a Date. */
+function readInstant(value: string) {
+  if (!value.endsWith('+00')) {
+    return new Date(value).toISOString();
+  }
+  const ms = value.slice(20, -3).padEnd(3, '0').slice(0, 3);
+  return `${value.slice(0, 10)}T${value.slice(11, 19)}.${ms}Z`;
+}
 
 // Rows arrive in the API's own shape: dates as YYYY-MM-DD, instants as ISO 8601.
 const types = new pg.TypeOverrides();
 types.setTypeParser(DATE, value => value);
-types.setTypeParser(TIMESTAMPTZ, value => parseInstant(value).toISOString());
+types.setTypeParser(TIMESTAMPTZ, readInstant);
 
 export function openDatabase(url: string, options?: pg.PoolConfig): Database {
   // `pg` goes by $USER, which services and containers leave unset; psql asks the system.

@@ -12,17 +12,14 @@ import {isoInstant, rowStatement, statement} from '../database/statement';
 
 type Key = [userId: string, facilityId: string];
 
-// Pins are numbered afresh, since removing one leaves a gap.
-export const selectFavourites = statement<
+const selectFavourites = statement<
   [userId: string],
-  Omit<Favourite, 'facility' | 'queue'>
+  Pick<Favourite, 'facilityId' | 'pinned' | 'addedAt'>
 >(
   'select-favourites',
-  `SELECT user_id AS "userId", facility_id AS "facilityId", pin_order IS NOT NULL AS pinned,
-     CASE WHEN pin_order IS NOT NULL THEN row_number() OVER listing - 1 END::integer AS "pinOrder",
+  `SELECT facility_id AS "facilityId", pin_order IS NOT NULL AS pinned,
      ${isoInstant('added_at')} AS "addedAt"
    FROM favourites WHERE user_id = $1
-   WINDOW listing AS (ORDER BY pin_order, added_at DESC, added_order DESC)
    ORDER BY pin_order, added_at DESC, added_order DESC`,
 );
 
@@ -46,16 +43,14 @@ export const removeFavourite = statement<Key>(
   'DELETE FROM favourites WHERE user_id = $1 AND facility_id = $2',
 );
 
-const selectPins = rowStatement<
+const selectPinnedOrWanted = statement<
   [userId: string, wanted: string[]],
-  {pins: string[]; favouriteIds: string[]}
+  {id: string; pinned: boolean}
 >(
-  'select-pins',
-  `SELECT
-     ARRAY(SELECT facility_id FROM favourites
-           WHERE user_id = $1 AND pin_order IS NOT NULL ORDER BY pin_order) AS pins,
-     ARRAY(SELECT facility_id FROM favourites
-           WHERE user_id = $1 AND facility_id = ANY ($2)) AS "favouriteIds"`,
+  'select-pinned-or-wanted',
+  `SELECT facility_id AS id, pin_order IS NOT NULL AS pinned FROM favourites
+   WHERE user_id = $1 AND (pin_order IS NOT NULL OR facility_id = ANY ($2))
+   ORDER BY pin_order`,
 );
 
 const updatePins = statement<[userId: string, pins: string[]]>(
@@ -63,6 +58,19 @@ const updatePins = statement<[userId: string, pins: string[]]>(
   `UPDATE favourites SET pin_order = array_position($2::text[], facility_id)
    WHERE user_id = $1 AND pin_order IS DISTINCT FROM array_position($2, facility_id)`,
 );
+
+/** Pins come first and are numbered afresh, since removing one leaves a gap. */
+export const listFavourites = async (db: Database, userId: string) =>
+  (await selectFavourites(db, userId)).map(
+    ({facilityId, pinned, addedAt}, index): Omit<Favourite, 'facility'> => ({
+      userId,
+      facilityId,
+      pinned,
+      pinOrder: pinned ? index : null,
+      addedAt,
+      queue: null,
+    }),
+  );
 
 export const addFavourite = (
   {db, now}: ServerContext,
@@ -87,8 +95,12 @@ export const setPins = (
   known?: string[],
 ) =>
   inAccount(db, userId, async client => {
-    const {pins, favouriteIds} = await selectPins(client, userId, wanted);
+    const favourites = await selectPinnedOrWanted(client, userId, wanted);
+    const pins = favourites.filter(({pinned}) => pinned).map(({id}) => id);
     const merged = mergePins(pins, wanted, known);
-    checkPins(merged, [...pins, ...favouriteIds]);
+    checkPins(
+      merged,
+      favourites.map(({id}) => id),
+    );
     await updatePins(client, userId, merged);
   });

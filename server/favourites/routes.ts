@@ -7,8 +7,8 @@ import type {ServerContext} from '../context';
 import {addQueues, sendWithFacilities} from '../http/replies';
 import {
   addFavourite,
+  listFavourites,
   removeFavourite,
-  selectFavourites,
   setPins,
 } from './favourites';
 
@@ -16,7 +16,7 @@ export const favouriteRoutes = (context: ServerContext) =>
   Router()
     .get('/favourites', async (request, response) => {
       const userId = await userIdOf(context, request);
-      const favourites = await selectFavourites(context.db, userId);
+      const favourites = await listFavourites(context.db, userId);
       await addQueues(context, favourites);
       await sendWithFacilities(response, context.directory, favourites);
     })

@@ -6,13 +6,6 @@ import {loadQueues} from '../facilities/queues';
 
 type PlacedRecord = {facilityId: string | null};
 
-/** Catches up if a record names a place that was imported a moment ago. */
-async function learnPlaces(directory: Directory, records: PlacedRecord[]) {
-  if (records.some(({facilityId: id}) => id && !directory.find(id))) {
-    await directory.refresh();
-  }
-}
-
 /** Gives each record its place's `queue`. */
 export async function addQueues(
   {db, directory}: ServerContext,
@@ -28,26 +21,38 @@ export async function addQueues(
 }
 
 // Summaries are most of a long list's bytes, so each is encoded once for each version of its place.
-const openings = new WeakMap<Facility, Uint8Array>();
-const NO_FACILITY = Buffer.from('{"facility":null,');
-const COMMA = Buffer.from(',');
+const endings = new WeakMap<Facility, Uint8Array>();
+const NO_FACILITY = Buffer.from(',"facility":null}');
+const COMMA = ','.charCodeAt(0);
+const MOST_BYTES_PER_CHARACTER = 3;
 
-/** The start of a record's JSON, up to its own fields. */
-function openingOf(directory: Directory, {facilityId}: PlacedRecord) {
+/** The end of a record's JSON, after its own fields. Undefined for a place that the directory lacks. */
+function endingOf(directory: Directory, {facilityId}: PlacedRecord) {
   const facility = facilityId && directory.find(facilityId);
   if (!facility) {
-    return NO_FACILITY;
+    return facilityId ? undefined : NO_FACILITY;
   }
-  let opening = openings.get(facility);
-  if (!opening) {
+  let ending = endings.get(facility);
+  if (!ending) {
     const summary = JSON.stringify(directory.summaryOf(facilityId));
     // Buffer.from would keep a whole slab of its pool alive for each.
-    opening = new TextEncoder().encode(`{"facility":${summary},`);
-    openings.set(facility, opening);
+    ending = new TextEncoder().encode(`,"facility":${summary}}`);
+    endings.set(facility, ending);
   }
-  return opening;
+  return ending;
 }
 
+/** Catches up if a record names a place that was imported a moment ago. */
+async function endingsOf(directory: Directory, records: PlacedRecord[]) {
+  const known = records.map(record => endingOf(directory, record));
+  if (known.every(ending => ending !== undefined)) {
+    return known;
+  }
+  await directory.refresh();
+  return records.map(record => endingOf(directory, record) ?? NO_FACILITY);
+}
+
+/** Writes into one buffer, since making one for each record takes longer than the writing. */
 async function send(
   response: Response,
   directory: Directory,
@@ -55,17 +60,25 @@ async function send(
   before = '',
   after = '',
 ) {
-  await learnPlaces(directory, records);
-  const parts: Uint8Array[] = [Buffer.from(before)];
-  records.forEach((record, index) => {
+  const ends = await endingsOf(directory, records);
+  const starts = records.map(record => JSON.stringify(record));
+  const room = starts.reduce(
+    (sum, start, index) =>
+      sum + start.length * MOST_BYTES_PER_CHARACTER + ends[index]!.length,
+    before.length + after.length,
+  );
+  const body = Buffer.allocUnsafe(room);
+  let size = body.write(before);
+  starts.forEach((start, index) => {
     if (index > 0) {
-      parts.push(COMMA);
+      body[size++] = COMMA;
     }
-    const ownFields = JSON.stringify(record).slice('{'.length);
-    parts.push(openingOf(directory, record), Buffer.from(ownFields));
+    size += body.write(start, size) - '}'.length;
+    body.set(ends[index]!, size);
+    size += ends[index]!.length;
   });
-  parts.push(Buffer.from(after));
-  response.type('json').send(Buffer.concat(parts));
+  size += body.write(after, size);
+  response.type('json').send(body.subarray(0, size));
 }
 
 /** Replies with the record, its `facility` added. */

@@ -82,7 +82,7 @@ CREATE INDEX ON news_items (facility_id, published_at);
 
 -- Only these places show a queue, slots or news; every query for those joins this view.
 CREATE VIEW online_facilities AS
-SELECT facilities.id, facilities.region_code, facilities.booking_enabled
+SELECT id, region_code, booking_enabled
 FROM facilities
-JOIN regions ON regions.code = facilities.region_code
-WHERE facilities.listed AND regions.live AND NOT facilities.closed;
+-- As an array the regions are read once; joined, they would be read again for every row.
+WHERE listed AND NOT closed AND region_code = ANY (ARRAY(SELECT code FROM regions WHERE live));

@@ -58,7 +58,8 @@ CREATE TABLE appointments (
   FOREIGN KEY (user_id, member_id) REFERENCES members (owner_id, id) MATCH FULL ON DELETE SET NULL,
   FOREIGN KEY (slot_id, facility_id) REFERENCES slots (id, facility_id)
 );
-CREATE INDEX ON appointments (user_id, member_id);
+-- With the id, so that finding one of an account's records never reads the rest.
+CREATE INDEX ON appointments (user_id, id);
 CREATE INDEX ON appointments (slot_id, facility_id);
 CREATE INDEX ON appointments (facility_id, created_at) WHERE status = 'pending';
 CREATE UNIQUE INDEX one_active_booking ON appointments (slot_id, member_id)
@@ -77,7 +78,7 @@ CREATE TABLE reminders (
   note text NOT NULL DEFAULT '',
   active boolean NOT NULL DEFAULT true
 );
-CREATE INDEX ON reminders (user_id);
+CREATE INDEX ON reminders (user_id, id);
 CREATE INDEX ON reminders (facility_id);
 CREATE INDEX ON reminders (appointment_id);
 

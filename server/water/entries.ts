@@ -31,14 +31,17 @@ const selectEntries = statement<
    ) entries ORDER BY "loggedAt", id`,
 );
 
+// The subquery hides the list's length. Seeing it, PostgreSQL would plan every call anew.
+const SENT_IDS = 'ARRAY(SELECT unnest($2::uuid[]))';
+
 const selectDiary = rowStatement<[userId: string, ids: string[]], Diary>(
   'select-diary',
   `WITH found AS (
      SELECT entry.id, owner_id
      FROM water_entries entry JOIN members ON members.id = entry.member_id
-     WHERE entry.id = ANY ($2)
+     WHERE entry.id = ANY (${SENT_IDS})
      UNION ALL
-     SELECT id, user_id FROM deleted_water_entries WHERE user_id = $1 AND id = ANY ($2)
+     SELECT id, user_id FROM deleted_water_entries WHERE user_id = $1 AND id = ANY (${SENT_IDS})
    )
    SELECT ARRAY(SELECT id FROM members WHERE owner_id = $1) AS "memberIds",
      ARRAY(SELECT id FROM found WHERE owner_id = $1) AS "ownIds",

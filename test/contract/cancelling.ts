@@ -49,6 +49,7 @@ export function cancellingContract(world) {
     expect(await outcome(backend.cancelAppointment(visit.id))).toBe(
       '422 cancel_too_late',
     );
+    expect(await world.booked(visit.slotId)).toBe(1);
     world.setClock(inHours(2));
     expect(await backend.cancelAppointment(visit.id)).toEqual(cancelled);
     world.setClock(inHours(4));

@@ -1,4 +1,5 @@
 import {randomUUID} from 'node:crypto';
+import fc from 'fast-check';
 import {
   aGlass,
   aReminder,
@@ -68,3 +69,24 @@ test.each(ZONES)('the time rules are the same in %s', async zone => {
   await backend.deleteAccount();
   expect(await world.booked(soon.slotId)).toBe(0);
 });
+
+test.each(ZONES)(
+  'any instant comes back from PostgreSQL unchanged in %s',
+  async zone => {
+    await moveServerTo(zone);
+    const anyDate = fc.date({
+      min: new Date(0),
+      max: new Date('9999-12-31'),
+      noInvalidDate: true,
+    });
+    const instants = [
+      ...fc.sample(anyDate, 200).map(date => date.toISOString()),
+      inHours(0),
+    ];
+    const {rows} = await world.context.db.query(
+      `SELECT at, at + '999 microseconds' AS finer FROM unnest($1::timestamptz[]) AS at`,
+      [instants],
+    );
+    expect(rows).toEqual(instants.map(at => ({at, finer: at})));
+  },
+);
