@@ -1,3 +1,5 @@
+import {dropDatabase} from '../../dev/localDatabase';
+import {createScratchDatabase} from '../../dev/scratchDatabase';
 import {createSimulator} from '../../dev/simulator/simulator';
 import {moveQueues} from '../../dev/simulator/queues';
 import {fillSlots} from '../../dev/simulator/slots';
@@ -10,8 +12,9 @@ import {createTestDatabase, insertFacility} from '../support/database';
 
 // Lunar New Year's holidays take the Wednesday after this one.
 const WEDNESDAY = '2027-02-03';
+const FIRST_STEP = taiwanInstant(WEDNESDAY, '07:00');
 
-let database, db, clinic, simulator, now;
+let morning, database, db, clinic, simulator, now;
 
 const rowsOf = async (sql, ...values) => (await db.query(sql, values)).rows;
 const queueOf = async id => (await loadQueues(db, [id])).get(id);
@@ -45,15 +48,23 @@ async function book(clock) {
     )[0];
 }
 
-beforeEach(async () => {
-  database = await createTestDatabase();
-  db = database.db;
-  clinic = await insertFacility(db, {
+// Laying out a fortnight of slots is slow, so each test gets a copy of one morning.
+beforeAll(async () => {
+  morning = await createTestDatabase();
+  clinic = await insertFacility(morning.db, {
     id: '3521000001',
     usualWeek: sessionBit(3, 'morning') | sessionBit(3, 'evening'),
   });
+  await createSimulator(morning.db, () => FIRST_STEP).step();
+  await morning.db.end();
+});
+afterAll(() => dropDatabase(morning.url, morning.name));
+
+beforeEach(async () => {
+  database = await createScratchDatabase(morning.name);
+  db = database.db;
+  now = FIRST_STEP;
   simulator = createSimulator(db, () => now);
-  await stepAt('07:00');
 });
 afterEach(() => database.drop());
 

@@ -9,8 +9,9 @@ import {listen} from '../../server/listen';
 import {createTestDatabase, insertFacility} from '../support/database';
 
 let database;
-beforeEach(async () => (database = await createTestDatabase()));
-afterEach(() => database.drop());
+beforeAll(async () => (database = await createTestDatabase()));
+afterEach(() => database.db.query('DELETE FROM facilities'));
+afterAll(() => database.drop());
 
 async function refusalOf(settings) {
   const {code, stdout, stderr} = await promisify(execFile)(
