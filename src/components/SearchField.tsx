@@ -15,8 +15,9 @@ interface Props extends Omit<InputProps, 'ref'> {
   onChangeText(text: string): void;
 }
 
-export function SearchField({onChangeText, ...props}: Props) {
+export function SearchField({placeholder, onChangeText, ...props}: Props) {
   const {t} = useTranslation();
+  const {largeType} = useTheme();
   const styles = useStyles();
   const input = useRef<TextInput>(null);
   const [hasText, setHasText] = useState(Boolean(props.defaultValue));
@@ -37,7 +38,8 @@ export function SearchField({onChangeText, ...props}: Props) {
       <Input
         ref={input}
         role="searchbox"
-        aria-label={props.placeholder}
+        aria-label={placeholder}
+        placeholder={largeType ? t('search.shortPrompt') : placeholder}
         autoCapitalize="none"
         autoComplete="off"
         spellCheck={false}

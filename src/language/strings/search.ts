@@ -1,5 +1,5 @@
 export const search = {
-  prompt: ['名稱、科別、地區或電話', 'Name, specialty, place or number'],
+  prompt: ['名稱、科別、地區或電話', 'Name, specialty or place'],
   shortPrompt: ['名稱或電話', 'Search'],
   filter: {
     openNow: ['現在有開', 'Open now'],

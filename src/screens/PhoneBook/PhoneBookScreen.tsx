@@ -48,7 +48,7 @@ export function PhoneBookScreen({
     <SearchField
       key={timesCarried}
       defaultValue={typed}
-      placeholder={t(largeType ? 'search.shortPrompt' : 'phoneBook.prompt')}
+      placeholder={t('phoneBook.prompt')}
       onChangeText={setTyped}
     />
   );

@@ -9,7 +9,6 @@ import {SearchField} from '../../components/SearchField';
 import type {ScreenProps, StackParams} from '../../routes/names';
 import {useDebounced} from '../../shared/hooks/useDebounced';
 import {useOnline} from '../../shared/services';
-import {useTheme} from '../../styles/theme';
 import {FilterChips, type Choices} from './FilterChips';
 import {NoResults} from './NoResults';
 import {Results} from './Results';
@@ -39,7 +38,6 @@ export const SearchScreen = ({route}: ScreenProps<'Search'>) => (
 function Search({start = {}}: {start: StackParams['Search']}) {
   const {t} = useTranslation();
   const online = useOnline();
-  const {largeType} = useTheme();
   const [typed, setTyped] = useState(String(start.q ?? ''));
   const [choices, setChoices] = useState(() => choicesIn(start));
   const [view, setView] = useState<ResultView>('list');
@@ -97,7 +95,7 @@ function Search({start = {}}: {start: StackParams['Search']}) {
             key={timesRecalled}
             autoFocus={!typed && !filtered}
             defaultValue={typed}
-            placeholder={t(largeType ? 'search.shortPrompt' : 'search.prompt')}
+            placeholder={t('search.prompt')}
             onChangeText={setTyped}
             onSubmitEditing={remember}
           />

@@ -43,12 +43,12 @@ export function QuestionDialog({question, onAnswer}: Props) {
   );
 }
 
-const useStyles = themedStyles(({colors}) => ({
+const useStyles = themedStyles(({colors, largeType}) => ({
   scrim: {backgroundColor: colors.scrim},
   centre: {
     flexGrow: 1,
     justifyContent: 'center',
-    paddingHorizontal: 24,
-    paddingVertical: 64,
+    paddingHorizontal: largeType ? 8 : 24,
+    paddingVertical: largeType ? 44 : 64,
   },
 }));

@@ -47,23 +47,22 @@ export function ToastBar({toast, onHide}: {toast: Toast; onHide(): void}) {
   );
 }
 
-const useStyles = themedStyles(({colors}) => ({
+const useStyles = themedStyles(({colors, largeType}) => ({
   bar: {
     position: 'absolute',
     left: GUTTER,
     right: GUTTER,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
+    ...(!largeType && {flexDirection: 'row', alignItems: 'center', gap: 12}),
     paddingHorizontal: GUTTER,
     borderRadius: RADIUS,
     backgroundColor: colors.text,
     pointerEvents: 'box-none',
   },
-  text: {flex: 1, paddingVertical: 13, pointerEvents: 'none'},
+  text: {flexGrow: 1, paddingVertical: 13, pointerEvents: 'none'},
   action: {
     minWidth: TOUCH,
     minHeight: TOUCH,
+    marginBottom: largeType ? 10 : 0,
     alignItems: 'flex-end',
     justifyContent: 'center',
   },
