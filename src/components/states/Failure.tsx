@@ -1,4 +1,5 @@
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -87,12 +88,12 @@ export function SavedDataBanner({error, onRetry}: Props) {
 /** Beside a form's button: why the last save failed. Shows nothing without an error. */
 export function SaveFailure({error}: Pick<Props, 'error'>) {
   const {t} = useTranslation();
-  const {icon} = useLoadFailure(error);
+  const failure = failureOf(error);
   return error ? (
     <Banner
-      icon={icon}
+      icon={failure === 'offline' ? WifiOff : TriangleAlert}
       tone="danger"
-      title={t(`failure.${failureOf(error)}`)}
+      title={t(`failure.${failure}`)}
     />
   ) : null;
 }

@@ -6,6 +6,7 @@ import {NothingFound} from '../../components/facility/NothingFound';
 import {FailureNotice} from '../../components/states/Failure';
 import {SkeletonRows} from '../../components/states/Loading';
 import {usePlaceWords} from '../../language/usePlaceWords';
+import {failureOf} from '../../network/failure';
 import type {usePhoneBook} from '../../network/phoneBook/usePhoneBook';
 import {ROUTES} from '../../routes/names';
 import type {Choices} from './BookFilters';
@@ -33,7 +34,11 @@ export function BookFoot({
     return error ? (
       <FailureNotice
         error={error}
-        message={t('phoneBook.needsConnection')}
+        message={
+          failureOf(error) === 'offline'
+            ? t('phoneBook.needsConnection')
+            : undefined
+        }
         onRetry={refetch}
       />
     ) : (
@@ -47,7 +52,7 @@ export function BookFoot({
     onPress: () =>
       navigation.navigate(
         ROUTES.Search,
-        text ? {q: text} : {q: choices.specialty, type: choices.type},
+        text ? {q: text} : {specialty: choices.specialty, type: choices.type},
       ),
   };
   if (count > 0) {
