@@ -8,7 +8,8 @@ import {paletteFor} from '../../map/page/style/palette';
 import {scratchFolder, writeForeignTiles} from '../map/mapFiles';
 
 const scratch = scratchFolder();
-const SIZE = 400;
+/** Any smaller, and Taiwan is drawn without its county names. */
+const SIZE = 520;
 const INLAND = [SIZE / 2, SIZE / 2];
 const AT_SEA = [SIZE - 5, SIZE - 5];
 const LOOK = {
@@ -45,6 +46,20 @@ async function openFromFiles(folder) {
   );
   await page.exposeFunction('tell', text => told.push(JSON.parse(text).type));
   await page.addInitScript('ReactNativeWebView = {postMessage: tell}');
+  // MapLibre draws each character of a label once, on a canvas.
+  await page.addInitScript(() => {
+    window.drawn = '';
+    for (const {prototype} of [
+      CanvasRenderingContext2D,
+      OffscreenCanvasRenderingContext2D,
+    ]) {
+      const {fillText} = prototype;
+      prototype.fillText = function (text, x, y) {
+        window.drawn += text;
+        fillText.call(this, text, x, y);
+      };
+    }
+  });
   const post = message =>
     page.evaluate(
       data => document.dispatchEvent(new MessageEvent('message', {data})),
@@ -92,20 +107,6 @@ test('land, sea and labels draw from local files alone, in light and dark', asyn
   expect(await colourAt(INLAND)).not.toBe(paletteFor(false).water);
   await expect(page.getByText('©')).toBeShown();
 
-  // MapLibre draws each character of a label once, on a canvas.
-  await page.evaluate(() => {
-    window.drawn = '';
-    for (const {prototype} of [
-      CanvasRenderingContext2D,
-      OffscreenCanvasRenderingContext2D,
-    ]) {
-      const {fillText} = prototype;
-      prototype.fillText = function (text, x, y) {
-        window.drawn += text;
-        fillText.call(this, text, x, y);
-      };
-    }
-  });
   const hasDrawn = name => () =>
     page.evaluate(
       text =>

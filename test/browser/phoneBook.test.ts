@@ -90,12 +90,12 @@ test('finds a number however it is asked for, dials it and remembers the call', 
 
   await choose(phone, 'Specialty', 'Dentistry');
   await expect(
-    phone.button(/Lin Dental.*長榮路二段, East District/),
+    phone.button(/Lin Dental.*Changrong Rd. Sec. 2, East District/),
   ).toBeShown();
   await choose(phone, 'District', 'North District');
   await expect(phone.text(/^1 place /)).toBeShown();
   await expect(
-    phone.button(/公園路, North District.*Number unavailable/),
+    phone.button(/Gongyuan Rd., North District.*Number unavailable/),
   ).toBeShown();
   expect(await listed(phone)).toEqual([]);
   await phone.role('radio', 'Pharmacy').click();
