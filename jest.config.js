@@ -3,13 +3,7 @@ const untransformedExcept = packages => [
 ];
 
 // These ship only ES modules, which Jest cannot require.
-const NODE_ES_MODULES = [
-  'jose',
-  'kdbush',
-  'geojson-vt',
-  'd3-[a-z]+',
-  'internmap',
-];
+const NODE_ES_MODULES = ['jose', 'geojson-vt', 'd3-[a-z]+', 'internmap'];
 const APP_ES_MODULES = [
   '(@[a-z-]+/)?[a-z-]*react-native[a-z-]*',
   '@react-native[a-z-]*',

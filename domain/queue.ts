@@ -2,7 +2,7 @@ import type {QueueStatus} from './contract/facility';
 import {MINUTE_MS} from './taiwanTime';
 
 export const QUEUE_POLL_MS = 30_000;
-export const QUEUE_FRESH_MS = 10 * MINUTE_MS;
+const QUEUE_FRESH_MS = 10 * MINUTE_MS;
 
 /** A time well ahead comes from a wrong clock, and says nothing of the number's age. */
 export const isQueueStale = (queue: QueueStatus, now: Date) =>

@@ -3,7 +3,7 @@ export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
 // Taiwan is UTC+8 all year, so no time-zone database is needed (Hermes's is unreliable).
-export const TAIWAN_OFFSET_MS = 8 * HOUR_MS;
+const TAIWAN_OFFSET_MS = 8 * HOUR_MS;
 
 export const SESSIONS = ['morning', 'afternoon', 'evening'] as const;
 export type Session = (typeof SESSIONS)[number];

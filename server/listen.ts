@@ -1,5 +1,9 @@
 import {once} from 'node:events';
-import {createServer, type RequestListener} from 'node:http';
+import {
+  createServer,
+  type RequestListener,
+  type ServerOptions,
+} from 'node:http';
 import type {AddressInfo} from 'node:net';
 import {replyToUnreadable} from './http/errors';
 import {PlainError} from './PlainError';
@@ -30,20 +34,24 @@ export async function listen(
   handler: RequestListener,
   port: number,
   host?: string,
+  options?: ServerOptions,
 ) {
   let underWay = 0;
 
-  const server = createServer(TIME_LIMITS, (request, response) => {
-    underWay++;
-    response.on('close', () => {
-      underWay--;
-      hangUpIfDone();
-    });
-    if (!server.listening) {
-      response.setHeader('Connection', 'close');
-    }
-    handler(request, response);
-  });
+  const server = createServer(
+    {...TIME_LIMITS, ...options},
+    (request, response) => {
+      underWay++;
+      response.on('close', () => {
+        underWay--;
+        hangUpIfDone();
+      });
+      if (!server.listening) {
+        response.setHeader('Connection', 'close');
+      }
+      handler(request, response);
+    },
+  );
 
   function hangUpIfDone() {
     if (underWay === 0 && !server.listening) {

@@ -8,6 +8,7 @@ import {forEachProvider, PROVIDER_RULES} from './auth/providers';
 import {runCommand} from './commands/runCommand';
 import {openDatabase, timeLimits} from './database/pool';
 import {requireMigrations} from './database/requirements';
+import {messageClassesOf} from './http/messageClasses';
 import {listen} from './listen';
 import {readSettings, serverSettings} from './settings';
 
@@ -51,7 +52,12 @@ runCommand(async () => {
     );
   }
 
-  const server = await listen(api.app, settings.PORT, settings.LISTEN_HOST);
+  const server = await listen(
+    api.app,
+    settings.PORT,
+    settings.LISTEN_HOST,
+    messageClassesOf(api.app),
+  );
   const stopped = stopSignal();
   const signIn = PROVIDERS.filter(
     provider => settings[PROVIDER_RULES[provider].audienceSetting].length > 0,

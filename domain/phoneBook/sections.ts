@@ -1,6 +1,6 @@
 import type {FacilitySummary} from '../contract/facility';
 import {fold, foldCharacter, isIdeograph} from '../readings/fold';
-import {oncePer} from '../readings/once';
+import {oncePer} from '../once';
 import {readingOf} from '../readings/readingOf';
 import {syllables} from '../readings/sounds';
 import {append} from '../search/postings';

@@ -1,6 +1,6 @@
 import {VARIANT_CHARACTERS} from '../vocabulary/readings';
 import {SIMPLIFIED, TRADITIONAL} from './characters.generated';
-import {once} from './once';
+import {once} from '../once';
 
 const simplifiedForms = once(() => {
   const forms = new Map<string, string>();

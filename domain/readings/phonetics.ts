@@ -1,6 +1,6 @@
 import {CHARACTER_READINGS} from '../vocabulary/readings';
 import {foldCharacter} from './fold';
-import {once} from './once';
+import {once} from '../once';
 import {readingOf} from './readingOf';
 import {syllables} from './sounds';
 

@@ -3,7 +3,7 @@
 import {CHARACTER_READINGS} from '../vocabulary/readings';
 import {SYLLABLE_LINES} from './characters.generated';
 import {foldCharacter, isIdeograph} from './fold';
-import {once} from './once';
+import {once} from '../once';
 import {readingOf} from './readingOf';
 import {zhuyinOf} from './zhuyin';
 

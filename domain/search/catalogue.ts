@@ -1,7 +1,7 @@
 import type {FacilitySummary} from '../contract/facility';
 import {distanceKm} from '../distance';
 import {toNational} from '../phone/numberingPlan';
-import {once} from '../readings/once';
+import {once} from '../once';
 import {LANDMARKS} from '../vocabulary/placeWords';
 import {createDictionary} from './dictionary';
 import {englishNameWords, englishWordsIn, streetWords} from './ownWords';

@@ -1,5 +1,5 @@
 import type {FacilitySummary} from '../contract/facility';
-import {oncePer} from '../readings/once';
+import {oncePer} from '../once';
 import {spell} from '../readings/sounds';
 import {HOSPITALS} from '../vocabulary/hospitals';
 import {NAME_BREAK, type Names} from './catalogue';

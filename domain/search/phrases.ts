@@ -1,6 +1,6 @@
 // The words that mean something only beside a word of the vocabulary.
 import {fold} from '../readings/fold';
-import {once} from '../readings/once';
+import {once} from '../once';
 import {
   AROUND_DISTRICTS,
   AROUND_KINDS,

@@ -1,5 +1,5 @@
 import {fold} from '../readings/fold';
-import {once} from '../readings/once';
+import {once} from '../once';
 import {FILLER_WORDS} from '../vocabulary/phraseWords';
 import type {Synonyms} from '../vocabulary/searchWords';
 

@@ -1,5 +1,5 @@
 import {fold} from '../readings/fold';
-import {once} from '../readings/once';
+import {once} from '../once';
 import {spell} from '../readings/sounds';
 import {REGION_CODES, REGIONS} from '../regions';
 import {DISTRICTS} from '../vocabulary/districts';

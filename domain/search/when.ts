@@ -1,7 +1,7 @@
 import type {FacilitySummary} from '../contract/facility';
 import {isOpen, openStatus, usuallyOpens} from '../hours';
 import {fold} from '../readings/fold';
-import {once} from '../readings/once';
+import {once} from '../once';
 import {SESSIONS, type Session, type TaiwanTime} from '../taiwanTime';
 import {TIME_WORDS, type TimeWords} from '../vocabulary/timeWords';
 import {saysAllDay, type Noted} from './notes';

@@ -1,8 +1,4 @@
-import {
-  openingPeriod,
-  type Facility,
-  type OpeningPeriod,
-} from '../../domain/contract/facility';
+import {type Facility} from '../../domain/contract/facility';
 import {REGION_CODES, type RegionCode} from '../../domain/regions';
 import type {Queryable} from '../database/pool';
 
@@ -47,12 +43,6 @@ const CHANGED_IDS = `
   UNION
   SELECT id FROM facilities WHERE listed AND region_code = ANY($3)`;
 
-const openingHours = openingPeriod.array();
-
-/** Staff can store any JSON. Part of a week would read as closed on the other days, so it is all or none. */
-const readHours = (stored: unknown): OpeningPeriod[] =>
-  openingHours.safeParse(stored).data ?? [];
-
 const REPEATED_FIELDS = [
   'type',
   'specialties',
@@ -86,7 +76,6 @@ function toFacility(row: FacilityRow, {liveRegions}: Checkpoint): Facility {
     row.listed && !row.closed && liveRegions.includes(row.regionCode);
   return {
     ...row,
-    hours: readHours(row.hours),
     listed,
     bookingEnabled: listed && row.bookingEnabled,
   };

@@ -1,6 +1,6 @@
 import type {Facility} from '../../domain/contract/facility';
 import type {SearchHit, SearchPage} from '../../domain/contract/search';
-import {oncePer} from '../../domain/readings/once';
+import {oncePer} from '../../domain/once';
 
 type Hit = {facility: Facility} & Omit<SearchHit, keyof Facility>;
 

@@ -17,7 +17,9 @@ export function createLayers(directory: Directory) {
 
   return (filters: SearchFilters, now: Date) => {
     const key = JSON.stringify(filters);
-    const minute = filters.openNow ? Math.floor(now.getTime() / MINUTE_MS) : 0;
+    // Text can ask for open places too.
+    const minute =
+      filters.openNow || filters.q ? Math.floor(now.getTime() / MINUTE_MS) : 0;
     const asOf = `${directory.version} ${minute}`;
     let kept = layers.get(key);
     if (kept?.asOf !== asOf) {

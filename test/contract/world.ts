@@ -2,7 +2,7 @@ import {randomUUID} from 'node:crypto';
 import {HOUR_MS, taiwanTime} from '../../domain/taiwanTime';
 
 /** 07:30 on a Sunday in Taipei: still Saturday in UTC, and the eve of summer time in Los Angeles. */
-export const START = Date.parse('2027-03-14T07:30:00+08:00');
+const START = Date.parse('2027-03-14T07:30:00+08:00');
 
 export const inHours = hours => new Date(START + hours * HOUR_MS).toISOString();
 
