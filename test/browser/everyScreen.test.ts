@@ -67,54 +67,163 @@ async function fillAccount({backend}) {
   });
 }
 
+/** The screens that have nothing to show until the server answers. */
+const WAITING = [
+  'PhoneBook',
+  'Appointments',
+  'Search',
+  'Clinic',
+  'Booking',
+  'Favourites',
+  'Diary',
+  'Family',
+  'MemberForm',
+  'Reminders',
+  'ReminderCard',
+  'Home',
+];
+
+/** The buttons that open each screen's sheets and dialogs. */
+const OVERLAYS = {
+  Appointments: ['Cancel booking'],
+  Search: ['Specialty:'],
+  Account: ['Language', 'Delete account'],
+  Favourites: ['Reorder'],
+  Diary: ['Other amount', 'Edit the goal'],
+  ReminderForm: ['Clinic or pharmacy'],
+};
+
+const CRASHED = /Your records are safe|你的紀錄都還在/;
+
+// Drawing a map in software costs seconds, and the checks do not enter its frame.
+const BLANK_MAP = `<div id="map"></div><script>parent.postMessage('{"type":"ready"}')</script>`;
+
+/** A phone that goes from screen to screen, and gathers the faults of each. */
+async function startTour({reminderId = randomUUID(), q, ...options}) {
+  const phone = await world.open('/', {
+    location: 'denied',
+    notifications: 'denied',
+    ...options,
+  });
+  const {page} = phone;
+  await page.route('**/map-page/**', route =>
+    route.fulfill({contentType: 'text/html', body: BLANK_MAP}),
+  );
+  await page.addStyleTag({content: '* {animation-duration: 0s !important}'});
+  await expect(phone.role('tablist')).toBeShown();
+
+  const faults = [];
+
+  function goTo(name) {
+    const id = name === 'ReminderCard' ? reminderId : world.facilities[0].id;
+    const query = name === 'Search' && q ? `?q=${q}` : '';
+    return phone.follow(`/${PATHS[name].replace(/:\w+/, id)}${query}`);
+  }
+
+  async function check(label) {
+    await expect(phone.text(CRASHED)).toBeGone();
+    for (const fault of await screenFaults(page)) {
+      faults.push(`${label}: ${fault}`);
+    }
+  }
+
+  async function visit(screens, overlays = {}) {
+    for (const name of screens) {
+      await goTo(name);
+      await expect(phone.role('progressbar')).toBeGone();
+      await check(name);
+
+      for (const opener of overlays[name] ?? []) {
+        await phone.button(opener).first().click();
+        await expect(phone.role('dialog')).toBeShown();
+        await check(`${name}, ${opener}`);
+        await page.keyboard.press('Escape');
+        await expect(phone.role('dialog')).toBeGone();
+      }
+    }
+  }
+
+  return {phone, faults, goTo, check, visit};
+}
+
+const SCREENS = Object.keys(PATHS);
+const CHINESE = {languageTag: 'zh-TW'};
+const CRAMPED = {width: 320, fontScale: 2};
+
+jest.setTimeout(180000);
+
+test.each([
+  ['in Chinese, light, 430 wide', {...CHINESE, width: 430}, {}],
+  [
+    'with its sheets and dialogs, in English, dark, 320 wide at 200% type',
+    {...CRAMPED, dark: true},
+    OVERLAYS,
+  ],
+])('every full screen is sound %s', async (_, look, overlays) => {
+  const account = await world.signIn();
+  const {id: reminderId} = await fillAccount(account);
+  const {visit, faults} = await startTour({
+    account,
+    reminderId,
+    q: '東區',
+    ...look,
+  });
+  await visit(SCREENS, overlays);
+  expect(faults).toEqual([]);
+});
+
 test.each([
   [
-    'full, in Chinese, light, 430 wide',
-    {languageTag: 'zh-TW', width: 430},
-    fillAccount,
-  ],
-  [
-    'full, in English, dark, 320 wide at 200% type',
-    {dark: true, width: 320, fontScale: 2},
-    fillAccount,
-  ],
-  [
     'empty, in Chinese, dark, 320 wide at 200% type',
-    {languageTag: 'zh-TW', dark: true, width: 320, fontScale: 2},
-    null,
+    {...CHINESE, ...CRAMPED, dark: true},
   ],
-  ['offline with nothing saved, in English, light', {offline: true}, null],
-])(
-  'every screen is sound when %s',
-  async (_, options, fill) => {
-    const account = await world.signIn();
-    const reminder = await fill?.(account);
-    const phone = await world.open('/', {
-      account,
-      location: 'denied',
-      notifications: 'denied',
-      ...options,
-    });
-    await expect(phone.role('tablist')).toBeShown();
+  ['offline with nothing saved, in English, light', {offline: true}],
+])('every screen is sound when %s', async (_, look) => {
+  const {visit, faults} = await startTour({
+    account: await world.signIn(),
+    ...look,
+  });
+  await visit(SCREENS);
+  expect(faults).toEqual([]);
+});
 
-    const faults = [];
-    for (const [name, path] of Object.entries(PATHS)) {
-      const id =
-        name === 'ReminderCard'
-          ? (reminder?.id ?? randomUUID())
-          : world.facilities[0].id;
-      await phone.follow(
-        `/${path.replace(/:\w+/, id)}${name === 'Search' && fill ? '?q=東區' : ''}`,
-      );
-      await expect(phone.role('progressbar')).toBeGone();
-      await expect(
-        phone.role('heading', /Something went wrong|畫面出了點問題/),
-      ).toBeGone();
-      faults.push(
-        ...(await screenFaults(phone.page)).map(fault => `${name}: ${fault}`),
-      );
-    }
-    expect(faults).toEqual([]);
-  },
-  180000,
-);
+test("a guest's own tabs and a toast are sound, 320 wide at 200% type", async () => {
+  const {phone, visit, check, faults} = await startTour(CRAMPED);
+  await visit(['Appointments', 'Me', 'Home']);
+  await phone.button('Near me').click();
+  await expect(phone.button('Open settings')).toBeShown();
+  await check('Toast');
+  expect(faults).toEqual([]);
+});
+
+test('a screen shows that it is loading, then offers a retry when the server fails', async () => {
+  const {phone, faults, goTo, check} = await startTour({
+    account: await world.signIn(),
+    offline: true,
+    q: '東區',
+    ...CRAMPED,
+  });
+  let failing;
+  let fail;
+  const hold = () => (failing = new Promise(resolve => (fail = resolve)));
+  await phone.page.route('**/api/**', async route => {
+    await failing;
+    await route.fulfill({
+      status: 503,
+      json: {error: {code: 'database_away', message: 'Away.'}},
+    });
+  });
+  await phone.set({offline: false});
+
+  for (const name of WAITING) {
+    hold();
+    await goTo(name);
+    await expect(phone.role('progressbar')).toBeShown();
+    await check(`${name}, loading`);
+    fail();
+    await expect(phone.button('Try again')).toBeShown();
+    await expect(phone.role('progressbar')).toBeGone();
+    await check(`${name}, failed`);
+  }
+  expect(faults).toEqual([]);
+});
