@@ -32,7 +32,7 @@ test("release 1's device storage opens whole, with no network", async () => {
   expect(phone.rows.get('state:recents')).toBe(release1.rows['state:recents']);
 
   await press('Me');
-  await expectShown('3 · 2 pinned');
+  await expectShown('3 saved · 2 pinned');
   await press('Feedback');
   expect(await screen.findByDisplayValue('向陽診所')).toBeOnTheScreen();
 });
