@@ -1,3 +1,5 @@
+const {availableParallelism} = require('node:os');
+
 const untransformedExcept = packages => [
   `node_modules/(?!(${packages.join('|')})/)`,
 ];
@@ -35,6 +37,8 @@ const onNode = {
 
 module.exports = {
   testTimeout: 60000,
+  // Jest's default would leave one of two cores idle; more than four would use up PostgreSQL's connections.
+  maxWorkers: Math.min(availableParallelism(), 4),
   projects: [
     {
       ...onNode,

@@ -1,5 +1,5 @@
 import {enUS} from 'date-fns/locale/en-US';
-import {readingOf} from '../../domain/readings/readingOf';
+import {inPinyin} from '../../domain/readings/inPinyin';
 
 const DIGITS = '一二三四五六七八九';
 const NUMBER = `[${DIGITS}]?十[${DIGITS}]?|[${DIGITS}]`;
@@ -30,14 +30,6 @@ function valueOf(numeral: string) {
     ? digit(first)
     : (digit(first) || 1) * 10 + digit(units);
 }
-
-const inPinyin = (name: string) =>
-  readingOf(name)
-    .join(' ')
-    .replace(/ (?=[aeo])/g, "'")
-    .replace(/ /g, '')
-    .replace(/v/g, 'u')
-    .replace(/^./, initial => initial.toUpperCase());
 
 /** A street as Taiwan's road signs write it. One with a character that has no reading stays in Chinese. */
 export function streetInEnglish(street: string) {

@@ -10,7 +10,7 @@ const PREFIX = 'cache:1:';
 const savedKeys = async (storage: DeviceStorage) =>
   (await storage.getAllKeys()).filter(key => key.startsWith(PREFIX));
 
-export async function clearSavedQueries(storage: DeviceStorage) {
+async function clearSavedQueries(storage: DeviceStorage) {
   await Promise.all(
     (await savedKeys(storage)).map(key => storage.removeItem(key)),
   );

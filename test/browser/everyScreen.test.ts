@@ -109,7 +109,6 @@ async function startTour({reminderId = randomUUID(), q, ...options}) {
   await page.route('**/map-page/**', route =>
     route.fulfill({contentType: 'text/html', body: BLANK_MAP}),
   );
-  await page.addStyleTag({content: '* {animation-duration: 0s !important}'});
   await expect(phone.role('tablist')).toBeShown();
 
   const faults = [];

@@ -1,4 +1,4 @@
-import {readingOf} from '../../../domain/readings/readingOf';
+import {inPinyin} from '../../../domain/readings/inPinyin';
 import {REGIONS} from '../../../domain/regions';
 import {DISTRICTS} from '../../../domain/vocabulary/districts';
 import {withFormalTai} from '../tidyAddress';
@@ -42,24 +42,13 @@ function firstWordLength(characters: string[]): number {
     : 2;
 }
 
-function spell(characters: string[]): string {
-  const word = readingOf(characters.join('').replace('ㄦ', '兒'))
-    .map((syllable, at) =>
-      at > 0 && /^[aeo]/.test(syllable) ? `'${syllable}` : syllable,
-    )
-    .join('')
-    // Passports and signs write ü, which is typed as v, as u.
-    .replace(/v/g, 'u');
-  return word.charAt(0).toUpperCase() + word.slice(1);
-}
-
 /** A proper name in pinyin: Wang Daming, Ren'ai, Taipei Anxin. */
 export function romanise(name: string): string {
   const characters = [...name];
   const words = [];
   while (characters.length > 0) {
     const word = characters.splice(0, firstWordLength(characters));
-    words.push(placeName(word) ?? spell(word));
+    words.push(placeName(word) ?? inPinyin(word.join('').replace('ㄦ', '兒')));
   }
   return words.join(' ');
 }
