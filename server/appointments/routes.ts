@@ -14,20 +14,20 @@ export const appointmentRoutes = (context: ServerContext) =>
     .get('/appointments', async (request, response) => {
       const userId = await userIdOf(context, request);
       const rows = await selectAppointments(context.db, userId);
-      await addQueues(context, rows);
+      addQueues(context.directory, rows);
       await sendWithFacilities(response, context.directory, rows);
     })
     .post('/appointments', async (request, response) => {
       const userId = await userIdOf(context, request);
       const wanted = parseRequest(bookingRequest, request.body);
       const row = await book(context, userId, wanted);
-      await addQueues(context, [row]);
+      addQueues(context.directory, [row]);
       await sendWithFacility(response.status(201), context.directory, row);
     })
     .post('/appointments/:id/cancel', async (request, response) => {
       const userId = await userIdOf(context, request);
       const id = parseRequest(uuid, request.params.id);
       const row = await cancel(context, userId, id);
-      await addQueues(context, [row]);
+      addQueues(context.directory, [row]);
       await sendWithFacility(response, context.directory, row);
     });

@@ -1,4 +1,4 @@
-import {type Facility} from '../../domain/contract/facility';
+import type {Facility} from '../../domain/contract/facility';
 import {REGION_CODES, type RegionCode} from '../../domain/regions';
 import type {Queryable} from '../database/pool';
 
@@ -13,8 +13,6 @@ export interface Changes {
   changed: Facility[];
   removedIds: string[];
 }
-
-type FacilityRow = Omit<Facility, 'hours'> & {hours: unknown};
 
 /** Keeps each query well inside the pool's time limit, however large the directory. */
 const BATCH_SIZE = 2000;
@@ -71,7 +69,7 @@ function shareRepeats(
   }
 }
 
-function toFacility(row: FacilityRow, {liveRegions}: Checkpoint): Facility {
+function toFacility(row: Facility, {liveRegions}: Checkpoint): Facility {
   const listed =
     row.listed && !row.closed && liveRegions.includes(row.regionCode);
   return {
@@ -107,7 +105,7 @@ export async function loadChanges(
   const changed: Facility[] = [];
   const copies = new Map<unknown, unknown>();
   for (let from = 0; from < ids.length; from += BATCH_SIZE) {
-    const {rows} = await db.query<FacilityRow>(FACILITIES, [
+    const {rows} = await db.query<Facility>(FACILITIES, [
       ids.slice(from, from + BATCH_SIZE),
     ]);
     for (const row of rows) {

@@ -1,5 +1,9 @@
 import type {Logger} from 'pino';
-import type {Facility, FacilitySummary} from '../../domain/contract/facility';
+import type {
+  Facility,
+  FacilitySummary,
+  QueueStatus,
+} from '../../domain/contract/facility';
 import {SUMMARY_FIELDS} from '../../domain/phoneBook/format';
 import {
   createSearchIndex,
@@ -7,6 +11,7 @@ import {
 } from '../../domain/search/searchIndex';
 import type {Queryable} from '../database/pool';
 import {loadChanges, type Changes, type Checkpoint} from './changes';
+import {followQueues} from './queues';
 
 const POLL_MS = 400;
 
@@ -15,6 +20,8 @@ export interface Directory extends Pick<SearchIndex, 'search' | 'matching'> {
   /** Also gives places that have closed down, as does `summaryOf`. */
   find(id: string): Facility | undefined;
   summaryOf(id: string): FacilitySummary | undefined;
+  /** Null unless the place is online. */
+  queueOf(id: string): QueueStatus | null;
   /** Changes whenever a facility does. */
   readonly version: number;
   /** Catches up with everything committed before the call. */
@@ -36,6 +43,7 @@ export async function openDirectory({
 }): Promise<Directory> {
   const facilities = new Map<string, Facility>();
   let index = createSearchIndex([]);
+  let queues = new Map<string, QueueStatus>();
   let checkpoint: Checkpoint | undefined;
   let version = 0;
 
@@ -50,6 +58,7 @@ export async function openDirectory({
 
   async function catchUp() {
     const changes = await loadChanges(db, checkpoint);
+    queues = await followQueues(db, queues, checkpoint?.snapshot);
     apply(changes);
     checkpoint = changes.checkpoint;
   }
@@ -85,6 +94,7 @@ export async function openDirectory({
       const facility = facilities.get(id);
       return facility && summarise(facility);
     },
+    queueOf: id => (facilities.get(id)?.listed && queues.get(id)) || null,
     search: (request, now) => index.search(request, now),
     matching: (filters, now) => index.matching(filters, now),
     get version() {

@@ -1,23 +1,41 @@
 import type {QueueStatus} from '../../domain/contract/facility';
 import type {Queryable} from '../database/pool';
-import {statement} from '../database/statement';
+import {rowStatement, statement} from '../database/statement';
 
-// The subquery hides the list's length. Seeing it, PostgreSQL would plan every call anew.
-const selectQueues = statement<[facilityIds: string[]], QueueStatus>(
-  'load-queues',
-  `SELECT facility_id AS "facilityId", session, now_serving AS "nowServing",
-          open, updated_at AS "updatedAt"
-   FROM queue_status
-   JOIN online_facilities ON online_facilities.id = facility_id
-   WHERE facility_id = ANY(ARRAY(SELECT unnest($1::text[])))`,
+const QUEUES = `
+  SELECT facility_id AS "facilityId", session, now_serving AS "nowServing",
+         open, updated_at AS "updatedAt"
+  FROM queue_status`;
+
+const selectQueue = statement<[facilityId: string], QueueStatus>(
+  'select-queue',
+  `${QUEUES} JOIN online_facilities ON id = facility_id WHERE facility_id = $1`,
 );
 
-/** The queues of those places that are online, by facility id. */
-export async function loadQueues(
+const selectUnseen = statement<[snapshot?: string], QueueStatus>(
+  'select-unseen-queues',
+  `${QUEUES} WHERE pg_visible_in_snapshot(changed_in, $1) IS NOT TRUE`,
+);
+
+const countQueues = rowStatement<[], {count: number}>(
+  'count-queues',
+  'SELECT count(*)::integer FROM queue_status',
+);
+
+/** Null unless the place is online. */
+export const loadQueue = async (db: Queryable, facilityId: string) =>
+  (await selectQueue(db, facilityId))[0] ?? null;
+
+/** Brings a copy of every queue, made at `snapshot`, up to date. */
+export async function followQueues(
   db: Queryable,
-  facilityIds: string[],
-): Promise<Map<string, QueueStatus>> {
-  const queues =
-    facilityIds.length > 0 ? await selectQueues(db, facilityIds) : [];
-  return new Map(queues.map(queue => [queue.facilityId, queue]));
+  queues = new Map<string, QueueStatus>(),
+  snapshot?: string,
+): Promise<typeof queues> {
+  for (const queue of await selectUnseen(db, snapshot)) {
+    queues.set(queue.facilityId, queue);
+  }
+  // A deleted row leaves no trace but the count.
+  const isWhole = !snapshot || (await countQueues(db)).count === queues.size;
+  return isWhole ? queues : followQueues(db);
 }

@@ -7,7 +7,7 @@ import {searchRequest} from '../../domain/contract/search';
 import type {ServerContext} from '../context';
 import {encodePage} from './encodePage';
 import {loadNews} from './news';
-import {loadQueues} from './queues';
+import {loadQueue} from './queues';
 import {loadSlots} from './slots';
 
 export function facilityRoutes({db, directory, now}: ServerContext): Router {
@@ -21,17 +21,13 @@ export function facilityRoutes({db, directory, now}: ServerContext): Router {
     return facility;
   }
 
-  router.get('/facilities', async (request, response) => {
+  router.get('/facilities', (request, response) => {
     const search = parseRequest(searchRequest, request.query);
     const {hits, hasMore} = directory.search(search, now());
-    const queues = await loadQueues(
-      db,
-      hits.filter(hit => hit.facility.listed).map(hit => hit.facility.id),
-    );
     const items = hits.map(({facility, distanceKm}) => ({
       facility,
       distanceKm,
-      queue: queues.get(facility.id) ?? null,
+      queue: directory.queueOf(facility.id),
     }));
     response
       .type('json')
@@ -46,8 +42,7 @@ export function facilityRoutes({db, directory, now}: ServerContext): Router {
 
   router.get('/facilities/:id/queue', async (request, response) => {
     const {id} = facilityOf(request.params.id);
-    const queues = await loadQueues(db, [id]);
-    response.json({queue: queues.get(id) ?? null});
+    response.json({queue: await loadQueue(db, id)});
   });
 
   router.get('/facilities/:id/slots', async (request, response) => {

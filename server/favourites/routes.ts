@@ -17,7 +17,7 @@ export const favouriteRoutes = (context: ServerContext) =>
     .get('/favourites', async (request, response) => {
       const userId = await userIdOf(context, request);
       const favourites = await listFavourites(context.db, userId);
-      await addQueues(context, favourites);
+      addQueues(context.directory, favourites);
       await sendWithFacilities(response, context.directory, favourites);
     })
     .put('/favourites/:facilityId', async (request, response) => {

@@ -1,22 +1,16 @@
 import type {Response} from 'express';
 import type {Facility, QueueStatus} from '../../domain/contract/facility';
-import type {ServerContext} from '../context';
 import type {Directory} from '../facilities/directory';
-import {loadQueues} from '../facilities/queues';
 
 type PlacedRecord = {facilityId: string | null};
 
 /** Gives each record its place's `queue`. */
-export async function addQueues(
-  {db, directory}: ServerContext,
+export function addQueues(
+  directory: Directory,
   records: {facilityId: string; queue?: QueueStatus | null}[],
 ) {
-  const listedIds = records
-    .map(record => record.facilityId)
-    .filter(id => directory.find(id)?.listed);
-  const queues = await loadQueues(db, listedIds);
   for (const record of records) {
-    record.queue = queues.get(record.facilityId) ?? null;
+    record.queue = directory.queueOf(record.facilityId);
   }
 }
 

@@ -7,7 +7,6 @@ import type {LiveListing, Region} from '../../domain/contract/region';
 import {REGION_CODES, REGIONS} from '../../domain/regions';
 import type {ServerContext} from '../context';
 import {statement} from '../database/statement';
-import {loadQueues} from '../facilities/queues';
 import {createPhoneBookShelf} from './phoneBooks';
 
 const liveRegions = statement<[], Pick<Region, 'code'>>(
@@ -54,18 +53,14 @@ export function regionRoutes({db, directory, now}: ServerContext): Router {
     }
   });
 
-  router.get('/regions/:code/live', async (request, response) => {
+  router.get('/regions/:code/live', (request, response) => {
     const listed = directory
       .matching({region: regionOf(request.params.code)}, now())
       .filter(facility => facility.listed);
-    const queues = await loadQueues(
-      db,
-      listed.map(facility => facility.id),
-    );
     const items: LiveListing[] = listed.map(({id, bookingEnabled}) => ({
       facilityId: id,
       bookingEnabled,
-      queue: queues.get(id) ?? null,
+      queue: directory.queueOf(id),
     }));
     response.json({items});
   });

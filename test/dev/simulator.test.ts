@@ -7,7 +7,7 @@ import {loadListedClinics} from '../../dev/simulator/timetable';
 import {isOpen, sessionBit} from '../../domain/hours';
 import {isQueueStale} from '../../domain/queue';
 import {MINUTE_MS, taiwanInstant, taiwanTime} from '../../domain/taiwanTime';
-import {loadQueues} from '../../server/facilities/queues';
+import {loadQueue} from '../../server/facilities/queues';
 import {createTestDatabase, insertFacility} from '../support/database';
 
 // Lunar New Year's holidays take the Wednesday after this one.
@@ -17,7 +17,7 @@ const FIRST_STEP = taiwanInstant(WEDNESDAY, '07:00');
 let morning, database, db, clinic, simulator, now;
 
 const rowsOf = async (sql, ...values) => (await db.query(sql, values)).rows;
-const queueOf = async id => (await loadQueues(db, [id])).get(id);
+const queueOf = id => loadQueue(db, id);
 
 function stepAt(clock, date = WEDNESDAY) {
   now = taiwanInstant(date, clock);

@@ -50,6 +50,7 @@ export async function startTestServer({
   const listener = await listen(app, 0, '127.0.0.1');
   const url = `http://127.0.0.1:${listener.port}`;
   const connect = httpBackend({baseURL: url});
+  const {refresh} = api.context.directory;
 
   return {
     url,
@@ -57,10 +58,13 @@ export async function startTestServer({
     db,
     databaseUrl,
     issuer,
-    staff,
+    staff: {
+      ...staff,
+      setQueue: (id, queue) => staff.setQueue(id, queue).then(refresh),
+    },
     context: api.context,
     facilities: inserted,
-    refresh: () => api.context.directory.refresh(),
+    refresh,
     guest: connect(null),
     async signIn(subject = randomUUID(), name = '林怡君') {
       const provider = 'google';

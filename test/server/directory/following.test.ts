@@ -55,6 +55,35 @@ test('a new place arrives by itself, with every field', async () => {
   expect(idsMatching({openNow: true})).toContain(place.id);
 });
 
+test('a queue is followed through a late commit, unlisting and deletion', async () => {
+  const staff = staffOf(db);
+  await staff.setLive('PEN');
+  const id = await add({regionCode: 'PEN', listed: true});
+  const other = await add({regionCode: 'PEN', listed: true});
+  const servedAfter = async write => {
+    await write;
+    await directory.refresh();
+    return directory.queueOf(id)?.nowServing;
+  };
+  expect(await servedAfter(staff.setQueue(id, {nowServing: 3}))).toBe(3);
+
+  const slow = await db.connect();
+  await slow.query('BEGIN');
+  await staffOf(slow).setQueue(id, {nowServing: 4});
+  expect(await servedAfter(staff.setQueue(other))).toBe(3);
+  expect(await servedAfter(slow.query('COMMIT'))).toBe(4);
+  slow.release();
+
+  expect(await servedAfter(update(id, 'listed = false'))).toBeUndefined();
+  expect(await servedAfter(update(id, 'listed = true'))).toBe(4);
+  expect(
+    await servedAfter(
+      db.query('DELETE FROM queue_status WHERE facility_id = $1', [id]),
+    ),
+  ).toBeUndefined();
+  expect(directory.queueOf(other).nowServing).toBe(18);
+});
+
 test('renaming, closing, reopening and deleting all reach search', async () => {
   const id = await add({name: '舊名診所'});
   const after = async change => {
