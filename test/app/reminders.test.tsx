@@ -215,7 +215,7 @@ test('bookings confirmed while the app was closed are each offered once, and a r
   // Only the appointments are read again here.
   await press('Appointments');
   await server.staff.answer(visit.id, 'rejected');
-  await act(() =>
+  await act(async () =>
     screen.UNSAFE_getAllByProps({refreshing: false}).at(-1).props.onRefresh(),
   );
   await alarmsBecome('Pills');

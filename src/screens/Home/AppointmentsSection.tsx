@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import {useTranslation} from 'react-i18next';
+import {visitsForHome} from '../../../domain/booking/visits';
 import {TextButton} from '../../components/Button';
 import {RowsCard} from '../../components/Card';
 import {ListRow} from '../../components/ListRow';
@@ -8,15 +9,17 @@ import {Section} from '../../components/Section';
 import {FailureRow} from '../../components/states/Failure';
 import {SkeletonRows} from '../../components/states/Loading';
 import {VisitCard} from '../../components/visit/VisitCard';
-import {useVisitsForHome} from '../../network/appointments/useVisitsForHome';
+import {useAppointments} from '../../network/appointments/useAppointments';
 import {ROUTES} from '../../routes/names';
 import {useOpenTab} from '../../routes/useOpenTab';
+import {useNow} from '../../shared/hooks/useNow';
 
 export function AppointmentsSection() {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const openTab = useOpenTab();
-  const {visits, query} = useVisitsForHome();
+  const query = useAppointments();
+  const visits = visitsForHome(query.data ?? [], useNow());
 
   return (
     <Section

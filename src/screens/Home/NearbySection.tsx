@@ -18,20 +18,20 @@ import {Section} from '../../components/Section';
 import {FailureRow} from '../../components/states/Failure';
 import {SkeletonRows} from '../../components/states/Loading';
 import {dotted, usePlaceWords} from '../../language/usePlaceWords';
-import {useVisitsForHome} from '../../network/appointments/useVisitsForHome';
 import {
   NEARBY_COUNT,
   useNearbyClinics,
 } from '../../network/facilities/useNearbyClinics';
-import {useFavourites} from '../../network/favourites/useFavourites';
 import {ROUTES} from '../../routes/names';
 import {useOpenTab} from '../../routes/useOpenTab';
 import {useNow} from '../../shared/hooks/useNow';
 import {useRegion} from '../../shared/redux/hooks';
 import {useOnline} from '../../shared/services';
+import {useSession} from '../../shared/session/useSession';
+import {TOUCH} from '../../styles/theme';
 import {NearbyShortcuts} from './NearbyShortcuts';
 
-/** Leaves a person's own visits and favourites on the first screenful. */
+/** Leaves a signed-in person's own visits and favourites on the first screenful. */
 const FOLDED_COUNT = 2;
 
 export function NearbySection() {
@@ -42,10 +42,10 @@ export function NearbySection() {
   const words = usePlaceWords();
   const region = words.shortRegion(useRegion());
   const {data, error, refetch, origin} = useNearbyClinics();
-  const hasVisit = useVisitsForHome().visits.length > 0;
-  const hasPin = useFavourites().data?.some(({pinned}) => pinned);
+  const {userId} = useSession();
   const [unfolded, setUnfolded] = useState(false);
-  const folded = (hasVisit || hasPin) && !unfolded;
+  const folded = userId !== null && !unfolded;
+  const rowHeight = words.english ? 115 : 85;
 
   return (
     <Section
@@ -104,7 +104,7 @@ export function NearbySection() {
       ) : (
         <SkeletonRows
           count={folded ? FOLDED_COUNT : NEARBY_COUNT}
-          height={words.english ? 115 : 95}
+          height={rowHeight + (folded ? TOUCH / FOLDED_COUNT : 0)}
         />
       )}
       {data && <WhenNoneIsOpen clinics={data.clinics} />}
