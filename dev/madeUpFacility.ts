@@ -1,6 +1,8 @@
 import type {Facility} from '../domain/contract/facility';
+import {columnOf} from '../server/database/columnOf';
 import type {Queryable} from '../server/database/pool';
 import {nameFacility} from '../server/importer/names';
+import {UNKNOWN_DETAILS} from '../server/importer/place';
 
 export const SAMPLE_SOURCE = 'sample';
 export const SIMULATOR_SOURCE = 'simulator';
@@ -19,30 +21,16 @@ export type Practice = Pick<Facility, 'type' | 'name'> &
 export const madeUpFacility = (
   given: Pick<Facility, 'id' | 'source'> & Site & Practice,
 ): MadeUpFacility => ({
-  specialties: [],
-  phone: null,
-  phoneExtension: null,
+  ...UNKNOWN_DETAILS,
   hours: [],
-  usualWeek: null,
-  usualWeekNote: null,
-  usualWeekDate: null,
   listed: false,
   verified: false,
   bookingEnabled: false,
   closed: false,
   hospitalLevel: null,
-  hasEmergencyRoom: false,
-  psychiatric: false,
-  stepFree: false,
-  registrationFee: null,
-  website: null,
-  sourceDate: null,
   ...nameFacility(given),
   ...given,
 });
-
-const columnOf = (field: string) =>
-  field.replace(/[A-Z]/g, letter => `_${letter.toLowerCase()}`);
 
 /** One statement, so either all of them are stored or none. */
 export async function insertFacilities(

@@ -3,6 +3,11 @@ export interface Position {
   lng: number;
 }
 
+type MaybePlaced = {lat?: number | null; lng?: number | null};
+
+export const positionOf = ({lat, lng}: MaybePlaced): Position | null =>
+  typeof lat === 'number' && typeof lng === 'number' ? {lat, lng} : null;
+
 const EARTH_RADIUS_KM = 6371.0088;
 const RADIANS = Math.PI / 180;
 
@@ -19,10 +24,7 @@ export function distanceKm(from: Position, to: Position): number {
 export const formatDistance = (km: number) => `${km.toFixed(1)} km`;
 
 /** "0.3 km", or null when either end is unknown. */
-export const distanceText = (
-  from: Position | null,
-  {lat, lng}: {lat: number | null; lng: number | null},
-) =>
-  from && lat !== null && lng !== null
-    ? formatDistance(distanceKm(from, {lat, lng}))
-    : null;
+export function distanceText(from: Position | null, place: MaybePlaced) {
+  const to = positionOf(place);
+  return from && to && formatDistance(distanceKm(from, to));
+}

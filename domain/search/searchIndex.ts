@@ -4,7 +4,7 @@ import {
   type SearchFilters,
   type SearchRequest,
 } from '../contract/search';
-import {distanceKm, type Position} from '../distance';
+import {distanceKm, positionOf} from '../distance';
 import {isOpen} from '../hours';
 import {DEFAULT_REGION, REGIONS} from '../regions';
 import {taiwanTime} from '../taiwanTime';
@@ -36,15 +36,6 @@ const indexAlike = (a: Facility, b: Facility) =>
   INDEXED_FIELDS.every(
     field => a[field] === b[field] || `${a[field]}` === `${b[field]}`,
   );
-
-const positionOf = ({
-  lat,
-  lng,
-}: {
-  lat?: number | null;
-  lng?: number | null;
-}): Position | null =>
-  typeof lat === 'number' && typeof lng === 'number' ? {lat, lng} : null;
 
 export function createSearchIndex(facilities: Facility[]): SearchIndex {
   // Then by id, so that every process breaks a tie the same way.

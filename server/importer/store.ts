@@ -1,12 +1,10 @@
 import {NHI_SOURCE} from '../../domain/contract/facility';
+import {columnOf} from '../database/columnOf';
 import type {Queryable} from '../database/pool';
 import {PlainError} from '../PlainError';
 import {PLACE_FIELDS, type Place, type Places} from './place';
 
 const ROWS_PER_STATEMENT = 2000;
-
-const columnOf = (field: string) =>
-  field.replace(/[A-Z]/g, letter => `_${letter.toLowerCase()}`);
 
 const COLUMNS = PLACE_FIELDS.map(columnOf);
 

@@ -1,12 +1,11 @@
 import {createScratchDatabase} from '../../dev/scratchDatabase';
 import {HOUR_MS} from '../../domain/taiwanTime';
+import {columnOf} from '../../server/database/columnOf';
 import {aFacility} from './fixtures';
 
 /** An empty, migrated database: `{url, db, drop}`. */
 export const createTestDatabase = () =>
   createScratchDatabase(process.env.TEST_TEMPLATE);
-
-const columnOf = field => field.replace(/[A-Z]/g, c => `_${c.toLowerCase()}`);
 
 async function insert(db, table, fields, onConflict = '') {
   const names = Object.keys(fields);

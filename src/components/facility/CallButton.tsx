@@ -1,6 +1,7 @@
 import Phone from 'lucide-react-native/icons/phone';
 import {useTranslation} from 'react-i18next';
 import type {FacilitySummary} from '../../../domain/contract/facility';
+import {canCall} from '../../../domain/phone/canCall';
 import {usePlaceWords} from '../../language/usePlaceWords';
 import {spokenDigits, useCall} from '../../shared/hooks/useCall';
 import {IconButton} from '../IconButton';
@@ -10,7 +11,7 @@ export function CallButton({facility}: {facility: FacilitySummary}) {
   const {t} = useTranslation();
   const {spokenName} = usePlaceWords();
   const {callPlace} = useCall();
-  if (!facility.phone || facility.closed) {
+  if (!canCall(facility)) {
     return null;
   }
   return (

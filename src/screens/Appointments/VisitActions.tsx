@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {canCancel, isActive} from '../../../domain/booking/rules';
 import {isUpcoming} from '../../../domain/booking/visits';
 import type {Appointment} from '../../../domain/contract/appointment';
+import {canCall} from '../../../domain/phone/canCall';
 import {AppText} from '../../components/AppText';
 import {Button, ButtonRow} from '../../components/Button';
 import {SaveFailure} from '../../components/states/Failure';
@@ -55,7 +56,7 @@ export function VisitActions({visit}: {visit: Appointment}) {
         <AppText variant="note" color="quiet">
           {t('failure.cancel_too_late')}
         </AppText>
-        {facility.phone !== null && !facility.closed && (
+        {canCall(facility) && (
           <Button
             kind="tinted"
             label={t('appointments.callToCancel', {

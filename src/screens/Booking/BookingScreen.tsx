@@ -3,6 +3,7 @@ import Phone from 'lucide-react-native/icons/phone';
 import {useTranslation} from 'react-i18next';
 import {slotDays} from '../../../domain/booking/slotDays';
 import type {Facility} from '../../../domain/contract/facility';
+import {canCall} from '../../../domain/phone/canCall';
 import {Button} from '../../components/Button';
 import {Header} from '../../components/Header';
 import {NoticeCard} from '../../components/NoticeCard';
@@ -60,7 +61,7 @@ function NothingToBook({facility}: {facility: Facility}) {
   const {t} = useTranslation();
   const words = usePlaceWords();
   const {callPlace} = useCall();
-  const callable = facility.phone !== null && !facility.closed;
+  const callable = canCall(facility);
   return (
     <Body centred>
       <NoticeCard

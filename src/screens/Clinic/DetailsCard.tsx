@@ -8,6 +8,7 @@ import Phone from 'lucide-react-native/icons/phone';
 import Receipt from 'lucide-react-native/icons/receipt';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {canCall} from '../../../domain/phone/canCall';
 import {fold} from '../../../domain/readings/fold';
 import {websiteHost} from '../../../domain/websiteHost';
 import {AppText} from '../../components/AppText';
@@ -58,7 +59,7 @@ export function DetailsCard({facility}: {facility: KnownFacility}) {
         note={distance}
         action={copying(address, t('clinic.copyAddress'))}
       />
-      {facility.phone !== null && !closed && (
+      {canCall(facility) && (
         <Detail
           icon={Phone}
           text={phone}

@@ -1,19 +1,19 @@
 import {useTranslation} from 'react-i18next';
 import type {FacilitySummary} from '../../../domain/contract/facility';
-import {distanceKm, formatDistance} from '../../../domain/distance';
+import {distanceText} from '../../../domain/distance';
 import {usePlaceWords} from '../../language/usePlaceWords';
 import {useOrigin} from '../../shared/hooks/useWhereabouts';
 import {useRegion} from '../../shared/redux/hooks';
 
 /** How far a place is, and from where. */
-export function useDistanceWords({lat, lng}: FacilitySummary) {
+export function useDistanceWords(facility: FacilitySummary) {
   const {t} = useTranslation();
   const origin = useOrigin();
   const region = usePlaceWords().shortRegion(useRegion());
-  if (lat === null || lng === null) {
+  const distance = distanceText(origin, facility);
+  if (distance === null) {
     return undefined;
   }
-  const distance = formatDistance(distanceKm(origin, {lat, lng}));
   return origin.isPosition
     ? t('clinic.fromYou', {distance})
     : t('clinic.fromCentre', {distance, region});

@@ -1,6 +1,7 @@
 import Phone from 'lucide-react-native/icons/phone';
 import {useTranslation} from 'react-i18next';
 import type {FacilitySummary} from '../../../domain/contract/facility';
+import {canCall} from '../../../domain/phone/canCall';
 import {Button, ButtonRow} from '../../components/Button';
 import {usePlaceWords} from '../../language/usePlaceWords';
 import {useOpenFacility} from '../../network/facilities/useOpenFacility';
@@ -13,7 +14,7 @@ export function PlaceActions({facility}: {facility: FacilitySummary}) {
   const openFacility = useOpenFacility();
   return (
     <ButtonRow>
-      {facility.phone && !facility.closed && (
+      {canCall(facility) && (
         <Button
           kind="tinted"
           icon={Phone}

@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import type {SearchFilters, SearchHit} from '../../../domain/contract/search';
+import {positionOf} from '../../../domain/distance';
 import {FacilityMap} from '../../components/map/FacilityMap';
 import {Spinner} from '../../components/states/Loading';
 import {useSearch} from '../../network/facilities/useSearch';
@@ -17,9 +18,7 @@ import {useSearchOrigin} from './useSearchOrigin';
 const FOCUSED_HITS = 6;
 
 const positionsOf = (hits: SearchHit[]) =>
-  hits
-    .slice(0, FOCUSED_HITS)
-    .flatMap(({lat, lng}) => (lat !== null && lng !== null ? {lat, lng} : []));
+  hits.slice(0, FOCUSED_HITS).flatMap(hit => positionOf(hit) ?? []);
 
 interface Props {
   filters: SearchFilters;
