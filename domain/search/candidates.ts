@@ -1,6 +1,6 @@
 import type {Catalogue} from './catalogue';
 import type {Step} from './query';
-import {addCommonRows, allRows, isEmpty, noRows, type RowSet} from './rowSet';
+import {addCommonRows, allRows, blocksOf, noRows, type RowSet} from './rowSet';
 import type {Term} from './term';
 
 interface Narrowed {
@@ -20,20 +20,26 @@ export function candidatesOf(
   const holding = noRows(size);
   steps.forEach((options, from) => {
     const rows = reaching[from];
-    if (!rows || isEmpty(rows)) {
+    const blocks = rows ? blocksOf(rows) : [];
+    if (!rows || blocks.length === 0) {
       return;
     }
-    for (const {characters, sounds, to} of options) {
-      by.character().rowsOf(characters, holding.fill(0));
+    const reach = (to: number, through: RowSet) =>
+      addCommonRows((reaching[to] ??= noRows(size)), rows, through, blocks);
+
+    options.forEach(({characters, sounds, to}, option) => {
+      by.character().rowsOf(characters, holding);
       if (sounds) {
         by.sound().rowsOf(sounds, holding);
       }
-      addCommonRows((reaching[to] ??= noRows(size)), rows, holding);
-      addCommonRows(named, rows, holding);
-    }
-    for (const term of terms[from]!) {
-      addCommonRows((reaching[term.to] ??= noRows(size)), rows, term.rows);
-    }
+      // A character and its homophones take one pass together.
+      if (options[option + 1]?.to !== to) {
+        reach(to, holding);
+        addCommonRows(named, rows, holding, blocks);
+        holding.fill(0);
+      }
+    });
+    terms[from]!.forEach(term => reach(term.to, term.rows));
   });
   const candidates =
     (steps.length > 0 && reaching[steps.length]) || noRows(size);

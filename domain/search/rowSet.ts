@@ -22,12 +22,15 @@ export function addRow(rows: RowSet, row: number) {
 export const hasRow = (rows: RowSet, row: number) =>
   (rows[row >> 5]! & (1 << (row & 31))) !== 0;
 
-export function isEmpty(rows: RowSet) {
-  let block = 0;
-  while (block < rows.length && rows[block] === 0) {
-    block++;
+/** The blocks that hold any row. */
+export function blocksOf(rows: RowSet): number[] {
+  const blocks = [];
+  for (let block = 0; block < rows.length; block++) {
+    if (rows[block] !== 0) {
+      blocks.push(block);
+    }
   }
-  return block === rows.length;
+  return blocks;
 }
 
 export function addRows(rows: RowSet, more: RowSet) {
@@ -36,8 +39,15 @@ export function addRows(rows: RowSet, more: RowSet) {
   }
 }
 
-export function addCommonRows(rows: RowSet, a: RowSet, b: RowSet) {
-  for (let block = 0; block < rows.length; block++) {
+/** Adds the rows of these blocks that are in both `a` and `b`. */
+export function addCommonRows(
+  rows: RowSet,
+  a: RowSet,
+  b: RowSet,
+  blocks: number[],
+) {
+  for (let at = 0; at < blocks.length; at++) {
+    const block = blocks[at]!;
     rows[block]! |= a[block]! & b[block]!;
   }
 }
