@@ -1,15 +1,12 @@
 import type {Logger} from 'pino';
-import type {
-  Facility,
-  FacilitySummary,
-  QueueStatus,
-} from '../../domain/contract/facility';
+import type {Facility, QueueStatus} from '../../domain/contract/facility';
 import {SUMMARY_FIELDS} from '../../domain/phoneBook/format';
 import {
   createSearchIndex,
   type SearchIndex,
 } from '../../domain/search/searchIndex';
 import type {Queryable} from '../database/pool';
+import {encodeToKeep} from '../http/sendSpliced';
 import {loadChanges, type Changes, type Checkpoint} from './changes';
 import {followQueues} from './queues';
 
@@ -17,9 +14,10 @@ const POLL_MS = 400;
 
 /** Every facility, held in the process and kept in step with PostgreSQL. */
 export interface Directory extends Pick<SearchIndex, 'search' | 'matching'> {
-  /** Also gives places that have closed down, as does `summaryOf`. */
+  /** Also gives places that have closed down, as does `summaryJsonOf`. */
   find(id: string): Facility | undefined;
-  summaryOf(id: string): FacilitySummary | undefined;
+  /** Summaries are most of a long list's bytes, so each is encoded once. */
+  summaryJsonOf(id: string): Uint8Array | undefined;
   /** Null unless the place is online. */
   queueOf(id: string): QueueStatus | null;
   /** Changes whenever a facility does. */
@@ -29,10 +27,12 @@ export interface Directory extends Pick<SearchIndex, 'search' | 'matching'> {
   close(): Promise<void>;
 }
 
-const summarise = (facility: Facility) =>
-  Object.fromEntries(
-    SUMMARY_FIELDS.map(field => [field, facility[field]]),
-  ) as FacilitySummary;
+const encodeSummary = (facility: Facility) =>
+  encodeToKeep(
+    JSON.stringify(
+      Object.fromEntries(SUMMARY_FIELDS.map(field => [field, facility[field]])),
+    ),
+  );
 
 export async function openDirectory({
   db,
@@ -42,6 +42,7 @@ export async function openDirectory({
   log: Logger;
 }): Promise<Directory> {
   const facilities = new Map<string, Facility>();
+  const summaries = new Map<string, Uint8Array>();
   let index = createSearchIndex([]);
   let queues = new Map<string, QueueStatus>();
   let checkpoint: Checkpoint | undefined;
@@ -50,6 +51,9 @@ export async function openDirectory({
   function apply({changed, removedIds}: Changes) {
     changed.forEach(facility => facilities.set(facility.id, facility));
     removedIds.forEach(id => facilities.delete(id));
+    [...changed.map(({id}) => id), ...removedIds].forEach(id =>
+      summaries.delete(id),
+    );
     if (removedIds.length > 0 || !changed.every(index.replace)) {
       index = createSearchIndex([...facilities.values()]);
     }
@@ -90,11 +94,18 @@ export async function openDirectory({
 
   return {
     find: id => facilities.get(id),
-    summaryOf(id) {
-      const facility = facilities.get(id);
-      return facility && summarise(facility);
+    summaryJsonOf(id) {
+      let summary = summaries.get(id);
+      if (!summary && facilities.has(id)) {
+        summary = encodeSummary(facilities.get(id)!);
+        summaries.set(id, summary);
+      }
+      return summary;
     },
-    queueOf: id => (facilities.get(id)?.listed && queues.get(id)) || null,
+    queueOf(id) {
+      const queue = queues.get(id);
+      return queue && facilities.get(id)?.listed ? queue : null;
+    },
     search: (request, now) => index.search(request, now),
     matching: (filters, now) => index.matching(filters, now),
     get version() {

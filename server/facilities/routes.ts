@@ -5,9 +5,9 @@ import type {FacilityDetails} from '../../domain/contract/facility';
 import {parseRequest} from '../../domain/contract/parseRequest';
 import {searchRequest} from '../../domain/contract/search';
 import type {ServerContext} from '../context';
-import {encodePage} from './encodePage';
 import {loadNews} from './news';
 import {loadQueue} from './queues';
+import {sendPage} from './sendPage';
 import {loadSlots} from './slots';
 
 export function facilityRoutes({db, directory, now}: ServerContext): Router {
@@ -29,9 +29,7 @@ export function facilityRoutes({db, directory, now}: ServerContext): Router {
       distanceKm,
       queue: directory.queueOf(facility.id),
     }));
-    response
-      .type('json')
-      .send(encodePage(items, {page: search.page ?? 1, hasMore}));
+    sendPage(response, items, {page: search.page ?? 1, hasMore});
   });
 
   router.get('/facilities/:id', async (request, response) => {

@@ -1,31 +1,32 @@
+import type {Response} from 'express';
 import type {Facility} from '../../domain/contract/facility';
 import type {SearchHit, SearchPage} from '../../domain/contract/search';
 import {oncePer} from '../../domain/once';
+import {encodeToKeep, sendSpliced} from '../http/sendSpliced';
 
 type Hit = {facility: Facility} & Omit<SearchHit, keyof Facility>;
 
-// Not Buffer.from, whose small results each keep a shared 8 kB slab alive.
-const encoder = new TextEncoder();
-
 /** A facility's JSON after its opening brace. Writing 20 anew would take longer than finding them. */
 const fieldsOf = oncePer((facility: Facility) =>
-  encoder.encode(JSON.stringify(facility).slice(1)),
+  encodeToKeep(JSON.stringify(facility).slice(1)),
 );
 
-/** The JSON of a SearchPage. */
-export function encodePage(
+/** Replies with a SearchPage. */
+export function sendPage(
+  response: Response,
   hits: Hit[],
   {page, hasMore}: Omit<SearchPage, 'items'>,
-): Buffer {
-  const parts: Uint8Array[] = [
-    Buffer.from(`{"page":${page},"hasMore":${hasMore},"items":[`),
-  ];
-  hits.forEach(({facility, distanceKm, queue}, index) => {
-    const start = `{"distanceKm":${distanceKm},"queue":${JSON.stringify(queue)},`;
-    parts.push(
-      Buffer.from(index > 0 ? `,${start}` : start),
-      fieldsOf(facility),
-    );
-  });
-  return Buffer.concat([...parts, Buffer.from(']}')]);
+) {
+  const texts = hits
+    .map(
+      ({distanceKm, queue}, index) =>
+        `${index ? ',' : ''}{"distanceKm":${distanceKm},"queue":${queue && JSON.stringify(queue)},`,
+    )
+    .concat(']}');
+  texts[0] = `{"page":${page},"hasMore":${hasMore},"items":[${texts[0]}`;
+  sendSpliced(
+    response,
+    texts,
+    hits.map(({facility}) => fieldsOf(facility)),
+  );
 }

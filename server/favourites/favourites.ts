@@ -11,16 +11,18 @@ import type {Database} from '../database/pool';
 import {isoInstant, rowStatement, statement} from '../database/statement';
 
 type Key = [userId: string, facilityId: string];
+type FavouriteRow = Omit<Favourite, 'facility'>;
 
-const selectFavourites = statement<
+// One row of lists, as the driver takes longer over hundreds of rows than PostgreSQL does.
+const selectFavourites = rowStatement<
   [userId: string],
-  Pick<Favourite, 'facilityId' | 'pinned' | 'addedAt'>
+  {ids: string | null; times: string | null; pins: number}
 >(
   'select-favourites',
-  `SELECT facility_id AS "facilityId", pin_order IS NOT NULL AS pinned,
-     ${isoInstant('added_at')} AS "addedAt"
-   FROM favourites WHERE user_id = $1
-   ORDER BY pin_order, added_at DESC, added_order DESC`,
+  `SELECT string_agg(facility_id, ' ') AS ids, string_agg(${isoInstant('added_at')}, ' ') AS times,
+     count(pin_order)::integer AS pins
+   FROM (SELECT facility_id, added_at, pin_order FROM favourites WHERE user_id = $1
+         ORDER BY pin_order, added_at DESC, added_order DESC) in_order`,
 );
 
 const selectFacts = rowStatement<
@@ -60,17 +62,23 @@ const updatePins = statement<[userId: string, pins: string[]]>(
 );
 
 /** Pins come first and are numbered afresh, since removing one leaves a gap. */
-export const listFavourites = async (db: Database, userId: string) =>
-  (await selectFavourites(db, userId)).map(
-    ({facilityId, pinned, addedAt}, index): Omit<Favourite, 'facility'> => ({
-      userId,
-      facilityId,
-      pinned,
-      pinOrder: pinned ? index : null,
-      addedAt,
-      queue: null,
-    }),
-  );
+export async function listFavourites(db: Database, userId: string) {
+  const {ids, times, pins} = await selectFavourites(db, userId);
+  const addedAt = times?.split(' ') ?? [];
+  return (ids?.split(' ') ?? []).map((facilityId, index): FavouriteRow => ({
+    userId,
+    facilityId,
+    pinned: index < pins,
+    pinOrder: index < pins ? index : null,
+    addedAt: addedAt[index]!,
+    queue: null,
+  }));
+}
+
+/** Far quicker than JSON.stringify. A favourite holds nobody's text, so nothing needs escaping. */
+export const favouriteFields = (row: FavouriteRow) =>
+  `"userId":"${row.userId}","facilityId":"${row.facilityId}","pinned":${row.pinned},` +
+  `"pinOrder":${row.pinOrder},"addedAt":"${row.addedAt}","queue":${row.queue && JSON.stringify(row.queue)}`;
 
 export const addFavourite = (
   {db, now}: ServerContext,

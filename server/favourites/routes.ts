@@ -7,6 +7,7 @@ import type {ServerContext} from '../context';
 import {addQueues, sendWithFacilities} from '../http/replies';
 import {
   addFavourite,
+  favouriteFields,
   listFavourites,
   removeFavourite,
   setPins,
@@ -18,7 +19,12 @@ export const favouriteRoutes = (context: ServerContext) =>
       const userId = await userIdOf(context, request);
       const favourites = await listFavourites(context.db, userId);
       addQueues(context.directory, favourites);
-      await sendWithFacilities(response, context.directory, favourites);
+      await sendWithFacilities(
+        response,
+        context.directory,
+        favourites,
+        favouriteFields,
+      );
     })
     .put('/favourites/:facilityId', async (request, response) => {
       const userId = await userIdOf(context, request);

@@ -1,6 +1,7 @@
 import type {Response} from 'express';
-import type {Facility, QueueStatus} from '../../domain/contract/facility';
+import type {QueueStatus} from '../../domain/contract/facility';
 import type {Directory} from '../facilities/directory';
+import {sendSpliced} from './sendSpliced';
 
 type PlacedRecord = {facilityId: string | null};
 
@@ -14,77 +15,46 @@ export function addQueues(
   }
 }
 
-// Summaries are most of a long list's bytes, so each is encoded once for each version of its place.
-const endings = new WeakMap<Facility, Uint8Array>();
-const NO_FACILITY = Buffer.from(',"facility":null}');
-const COMMA = ','.charCodeAt(0);
-const MOST_BYTES_PER_CHARACTER = 3;
-
-/** The end of a record's JSON, after its own fields. Undefined for a place that the directory lacks. */
-function endingOf(directory: Directory, {facilityId}: PlacedRecord) {
-  const facility = facilityId && directory.find(facilityId);
-  if (!facility) {
-    return facilityId ? undefined : NO_FACILITY;
-  }
-  let ending = endings.get(facility);
-  if (!ending) {
-    const summary = JSON.stringify(directory.summaryOf(facilityId));
-    // Buffer.from would keep a whole slab of its pool alive for each.
-    ending = new TextEncoder().encode(`,"facility":${summary}}`);
-    endings.set(facility, ending);
-  }
-  return ending;
-}
+const NO_FACILITY = Buffer.from('null');
 
 /** Catches up if a record names a place that was imported a moment ago. */
-async function endingsOf(directory: Directory, records: PlacedRecord[]) {
-  const known = records.map(record => endingOf(directory, record));
-  if (known.every(ending => ending !== undefined)) {
+async function summariesOf(directory: Directory, records: PlacedRecord[]) {
+  const summaryOf = ({facilityId}: PlacedRecord) =>
+    facilityId ? directory.summaryJsonOf(facilityId) : NO_FACILITY;
+  const known = records.map(summaryOf);
+  if (known.every(summary => summary !== undefined)) {
     return known;
   }
   await directory.refresh();
-  return records.map(record => endingOf(directory, record) ?? NO_FACILITY);
+  return records.map(record => summaryOf(record) ?? NO_FACILITY);
 }
 
-/** Writes into one buffer, since making one for each record takes longer than the writing. */
-async function send(
-  response: Response,
-  directory: Directory,
-  records: PlacedRecord[],
-  before = '',
-  after = '',
-) {
-  const ends = await endingsOf(directory, records);
-  const starts = records.map(record => JSON.stringify(record));
-  const room = starts.reduce(
-    (sum, start, index) =>
-      sum + start.length * MOST_BYTES_PER_CHARACTER + ends[index]!.length,
-    before.length + after.length,
-  );
-  const body = Buffer.allocUnsafe(room);
-  let size = body.write(before);
-  starts.forEach((start, index) => {
-    if (index > 0) {
-      body[size++] = COMMA;
-    }
-    size += body.write(start, size) - '}'.length;
-    body.set(ends[index]!, size);
-    size += ends[index]!.length;
-  });
-  size += body.write(after, size);
-  response.type('json').send(body.subarray(0, size));
-}
+/** A record's JSON without its braces. */
+const ownFields = (record: PlacedRecord) => JSON.stringify(record).slice(1, -1);
 
 /** Replies with the record, its `facility` added. */
-export const sendWithFacility = (
+export const sendWithFacility = async (
   response: Response,
   directory: Directory,
   record: PlacedRecord,
-) => send(response, directory, [record]);
+) =>
+  sendSpliced(
+    response,
+    [`{${ownFields(record)},"facility":`, '}'],
+    await summariesOf(directory, [record]),
+  );
 
 /** Replies with `{items}`, each with its `facility` added. */
-export const sendWithFacilities = (
+export async function sendWithFacilities<Item extends PlacedRecord>(
   response: Response,
   directory: Directory,
-  records: PlacedRecord[],
-) => send(response, directory, records, '{"items":[', ']}');
+  items: Item[],
+  fieldsOf: (item: Item) => string = ownFields,
+) {
+  const texts = items.map(
+    (item, index) =>
+      `${index ? '},' : '{"items":['}{${fieldsOf(item)},"facility":`,
+  );
+  texts.push(items.length > 0 ? '}]}' : '{"items":[]}');
+  sendSpliced(response, texts, await summariesOf(directory, items));
+}

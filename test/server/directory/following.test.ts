@@ -95,8 +95,10 @@ test('renaming, closing, reopening and deleting all reach search', async () => {
     id,
   ]);
   expect(idsMatching({q: '舊名'})).toEqual([]);
+  const summary = () => JSON.parse(Buffer.from(directory.summaryJsonOf(id)));
+  expect(summary().closed).toBe(false);
   expect(await after('closed = true')).toEqual([]);
-  expect(directory.summaryOf(id).closed).toBe(true);
+  expect(summary().closed).toBe(true);
   expect(await after('closed = false')).toEqual([id]);
 
   await db.query('DELETE FROM facilities WHERE id = $1', [id]);
