@@ -1,10 +1,12 @@
 import type {FacilitySummary, FacilityType} from '../contract/facility';
+import {phonetics} from '../readings/phonetics';
 import type {RegionCode} from '../regions';
 import {createCatalogue, type ColumnOf} from '../search/catalogue';
 import {match, type Match} from '../search/match';
 import {append} from '../search/postings';
 import {readQuery} from '../search/query';
 import {hasRow} from '../search/rowSet';
+import {vocabulary} from '../search/vocabulary';
 import {
   FORMAT_VERSION,
   NAME_FIELDS,
@@ -37,6 +39,8 @@ export interface PhoneBook {
   at(row: number): FacilitySummary;
   /** With text, the rows come best first and have no sections. */
   filter(filters: PhoneBookFilters, order: Order): Listing;
+  /** Each builds a part of the index that would otherwise hold up a first keystroke. */
+  preparations: (() => unknown)[];
 }
 
 const countRows = (sections: Section[]) =>
@@ -116,6 +120,13 @@ export function openPhoneBook(json: string): PhoneBook {
     size,
     districts,
     at: summaryAt,
+    preparations: [
+      phonetics,
+      vocabulary,
+      ...Object.values(catalogue.by),
+      catalogue.streets,
+      catalogue.englishNames,
+    ],
     find(id) {
       const row = column('id').indexOf(id);
       return row < 0 ? undefined : summaryAt(row);

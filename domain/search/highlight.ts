@@ -36,14 +36,15 @@ const isInWordForKind = ({text}: Query, at: number) =>
 function runsIn(shown: string, query: Query): Run[] {
   const folded = foldKeepingGaps(shown);
   const {sounds} = spell(shown);
-  const steps = stepsWithTypos(query, at => isInWordForKind(query, at));
+  const {steps} = query;
 
   function longestFrom(from: number) {
     const runs: Run[] = [];
-    for (let start = 0; start < folded.text.length; start++) {
-      const follow = follower(steps, (to, end, cost) =>
-        runs.push({to, start, end, cost}),
-      );
+    let start = 0;
+    const follow = follower(steps, (to, end, cost) =>
+      runs.push({to, start, end, cost}),
+    );
+    for (; start < folded.text.length; start++) {
       follow(folded.text, sounds, from, start);
     }
     const isMeant = ({to, start, end, cost}: Run) =>
@@ -76,18 +77,35 @@ function runsIn(shown: string, query: Query): Run[] {
     : found.filter(({start, end}) => end - start > 1);
 }
 
+let last: {typed: string; query: Query | null} | undefined;
+
+/** Every text on a screen is marked for the same query, so it is read once. */
+function readWithTypos(typed: string) {
+  if (last?.typed !== typed) {
+    const query = readQuery(typed);
+    last = {
+      typed,
+      query: query && {
+        ...query,
+        steps: stepsWithTypos(query, at => isInWordForKind(query, at)),
+      },
+    };
+  }
+  return last.query;
+}
+
 /** Splits a text into the parts that a query matches, however it was typed, and the rest. */
 export function highlight(text: string, typed: string) {
-  const query = readQuery(typed);
+  const query = readWithTypos(typed);
   const runs = query ? runsIn(text, query) : [];
   const parts: {text: string; matched: boolean}[] = [];
   let at = 0;
   for (const character of text) {
     const next = at + foldCharacter(character).length;
     const matched = runs.some(({start, end}) => start < next && at < end);
-    const last = parts[parts.length - 1];
-    if (last?.matched === matched) {
-      last.text += character;
+    const previous = parts[parts.length - 1];
+    if (previous?.matched === matched) {
+      previous.text += character;
     } else {
       parts.push({text: character, matched});
     }

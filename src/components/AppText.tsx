@@ -1,7 +1,7 @@
 import {StyleSheet, Text, type TextProps} from 'react-native';
 import type {ColorName} from '../styles/colors';
-import {useTheme} from '../styles/theme';
-import {textStyle, type TextVariant} from '../styles/typography';
+import {themedStyles, useTheme} from '../styles/theme';
+import {textStyle, TYPE, type TextVariant} from '../styles/typography';
 
 interface Props extends TextProps {
   variant?: TextVariant;
@@ -19,15 +19,17 @@ export function AppText({
   style,
   ...props
 }: Props) {
-  const {colors, fontScale} = useTheme();
+  const {fontScale} = useTheme();
+  const inks = useInks();
+  const sizes = useSizes();
   return (
     <Text
       // The theme applies the system's text size, so that layouts can follow it too.
       allowFontScaling={false}
       style={[
         styles.text,
-        textStyle(variant, Math.min(fontScale, maxScale)),
-        {color: colors[color]},
+        maxScale < fontScale ? textStyle(variant, maxScale) : sizes[variant],
+        inks[color],
         centred && styles.centred,
         style,
       ]}
@@ -40,3 +42,18 @@ const styles = StyleSheet.create({
   text: {flexShrink: 1},
   centred: {textAlign: 'center'},
 });
+
+const useInks = themedStyles(({colors}) =>
+  Object.fromEntries(
+    Object.entries(colors).map(([name, color]) => [name, {color}]),
+  ),
+);
+
+const useSizes = themedStyles(({fontScale}) =>
+  Object.fromEntries(
+    (Object.keys(TYPE) as TextVariant[]).map(variant => [
+      variant,
+      textStyle(variant, fontScale),
+    ]),
+  ),
+);

@@ -1,4 +1,5 @@
 import type Phone from 'lucide-react-native/icons/phone';
+import {memo} from 'react';
 import {View} from 'react-native';
 import {TONES, type ColorName, type Tone} from '../styles/colors';
 import {RADIUS, themedStyles, useTheme} from '../styles/theme';
@@ -13,7 +14,12 @@ interface Props {
 }
 
 /** Always an ornament: the control or text beside it carries the label. */
-export function Icon({icon: Shape, size = 22, color = 'brand', fill}: Props) {
+export const Icon = memo(function Ornament({
+  icon: Shape,
+  size = 22,
+  color = 'brand',
+  fill,
+}: Props) {
   const {colors, largeType} = useTheme();
   return (
     <View aria-hidden>
@@ -24,10 +30,10 @@ export function Icon({icon: Shape, size = 22, color = 'brand', fill}: Props) {
       />
     </View>
   );
-}
+});
 
 /** The tinted square that leads a row. At large type it leaves its room to the text. */
-export function IconTile({
+export const IconTile = memo(function TintedSquare({
   icon,
   tone = 'brand',
 }: {
@@ -41,7 +47,7 @@ export function IconTile({
       <Icon icon={icon} color={TONES[tone].ink} />
     </View>
   );
-}
+});
 
 const useStyles = themedStyles(() => ({
   tile: {

@@ -1,4 +1,5 @@
 import Phone from 'lucide-react-native/icons/phone';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {FacilitySummary} from '../../../domain/contract/facility';
 import {canCall} from '../../../domain/phone/canCall';
@@ -7,7 +8,11 @@ import {spokenDigits, useCall} from '../../shared/hooks/useCall';
 import {IconButton} from '../IconButton';
 
 /** Absent without a number, and for a place that has closed down, whose number may be a stranger's by now. */
-export function CallButton({facility}: {facility: FacilitySummary}) {
+export const CallButton = memo(function ButtonToCall({
+  facility,
+}: {
+  facility: FacilitySummary;
+}) {
   const {t} = useTranslation();
   const {spokenName} = usePlaceWords();
   const {callPlace} = useCall();
@@ -26,4 +31,4 @@ export function CallButton({facility}: {facility: FacilitySummary}) {
       onPress={() => callPlace(facility)}
     />
   );
-}
+});

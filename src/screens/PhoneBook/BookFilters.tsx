@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {FACILITY_TYPES} from '../../../domain/contract/facility';
@@ -14,16 +15,21 @@ import {useTheme} from '../../styles/theme';
 export type Choices = Omit<PhoneBookFilters, 'text'>;
 
 interface Props {
-  districts: string[];
+  districts?: string[];
   choices: Choices;
-  onChange(change: Choices): void;
+  onChoices(choices: Choices): void;
 }
 
-export function BookFilters({districts, choices, onChange}: Props) {
+export const BookFilters = memo(function FilterChips({
+  districts = [],
+  choices,
+  onChoices,
+}: Props) {
   const {t} = useTranslation();
   const words = usePlaceWords();
   const region = useRegion();
   const {largeType} = useTheme();
+  const onChange = (change: Choices) => onChoices({...choices, ...change});
   return (
     <ChipStrip>
       {largeType && <RegionChip />}
@@ -55,7 +61,7 @@ export function BookFilters({districts, choices, onChange}: Props) {
       />
     </ChipStrip>
   );
-}
+});
 
 export function RegionChip() {
   const {t} = useTranslation();

@@ -38,7 +38,8 @@ interface Props {
 
 export function BookList({contents, status, footer, onRefresh}: Props) {
   const {id, book, text, count, entries, headings, stops} = contents;
-  const live = useLiveListings(useRegion());
+  const region = useRegion();
+  const live = useLiveListings(region);
   const pull = usePullToRefresh(onRefresh);
   const list = useRef<FlashListRef<Entry>>(null);
   useScrollToTop(list);
@@ -51,6 +52,7 @@ export function BookList({contents, status, footer, onRefresh}: Props) {
       calledAt={calledAt}
       query={text}
       live={live?.get(facility.id)}
+      elsewhere={facility.regionCode !== region}
       besideIndex={indexed}
     />
   );

@@ -20,6 +20,8 @@ interface Props {
   query: string;
   live?: LiveListing;
   calledAt?: string;
+  /** A favourite or a recent call can be in another region than the book's. */
+  elsewhere: boolean;
   besideIndex: boolean;
 }
 
@@ -29,11 +31,12 @@ export const BookRow = memo(function PlaceInBook({
   query,
   live,
   calledAt,
+  elsewhere,
   besideIndex,
 }: Props) {
   const words = usePlaceWords();
   const styles = useStyles();
-  const where = useWhereWords()(facility, {region: false, street: true});
+  const where = useWhereWords()(facility, {region: elsewhere, street: true});
 
   return (
     <View style={[styles.row, besideIndex && styles.besideIndex]}>

@@ -1,5 +1,5 @@
 import type {BottomTabScreenProps} from '@react-navigation/bottom-tabs';
-import {useDeferredValue, useEffect, useState} from 'react';
+import {startTransition, useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Header} from '../../components/Header';
@@ -11,6 +11,7 @@ import {useRegion} from '../../shared/redux/hooks';
 import {GUTTER, useTheme} from '../../styles/theme';
 import {BookFilters, RegionChip, type Choices} from './BookFilters';
 import {FilteredBook} from './FilteredBook';
+import {usePreparedIndex} from './usePreparedIndex';
 
 export function PhoneBookScreen({
   navigation,
@@ -20,6 +21,7 @@ export function PhoneBookScreen({
   const {largeType} = useTheme();
   const region = useRegion();
   const {book} = usePhoneBook(region);
+  usePreparedIndex(book);
   const [typed, setTyped] = useState('');
   const [choices, setChoices] = useState<Choices>({});
 
@@ -42,14 +44,13 @@ export function PhoneBookScreen({
     }
   }, [carried, navigation]);
 
-  const text = useDeferredValue(typed.trim());
-
   const field = (
     <SearchField
       key={timesCarried}
       defaultValue={typed}
       placeholder={t('phoneBook.prompt')}
-      onChangeText={setTyped}
+      // The box shows a keystroke by itself, and the next one may interrupt the rows.
+      onChangeText={text => startTransition(() => setTyped(text))}
     />
   );
 
@@ -63,12 +64,16 @@ export function PhoneBookScreen({
           : {title: t('common.tab.PhoneBook'), right: <RegionChip />})}>
         {!largeType && <View style={styles.field}>{field}</View>}
         <BookFilters
-          districts={book?.districts ?? []}
+          districts={book?.districts}
           choices={choices}
-          onChange={change => setChoices({...choices, ...change})}
+          onChoices={setChoices}
         />
       </Header>
-      <FilteredBook text={text} choices={choices} onChoices={setChoices} />
+      <FilteredBook
+        text={typed.trim()}
+        choices={choices}
+        onChoices={setChoices}
+      />
     </Screen>
   );
 }
