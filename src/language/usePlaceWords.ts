@@ -2,10 +2,10 @@ import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {FacilitySummary} from '../../domain/contract/facility';
 import {formatPhone} from '../../domain/phone/formatPhone';
+import {streetInEnglish} from '../../domain/readings/streetInEnglish';
 import {REGIONS, type RegionCode} from '../../domain/regions';
 import {DISTRICTS} from '../../domain/vocabulary/districts';
 import {SPECIALTIES} from '../../domain/vocabulary/specialties';
-import {streetInEnglish} from './streetInEnglish';
 
 /** Joins the parts of a detail line, leaving out those that are absent. */
 export const dotted = (...parts: (string | false | null | undefined)[]) =>

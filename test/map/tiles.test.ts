@@ -48,7 +48,13 @@ test.each([
   ],
   [
     'transportation_name',
-    [{class: 'primary', name: '長榮路二段', name_en: 'Sec. 2, Changrong Rd.'}],
+    [
+      {
+        class: 'primary',
+        name: '長榮路二段',
+        name_en: 'Changrong Rd. Sec.\u00a02',
+      },
+    ],
   ],
   [
     'poi',
@@ -89,11 +95,13 @@ test('every county, district and village is named', () => {
 
 test.each([
   ['中山路', 'Zhongshan Rd.'],
-  ['忠孝東路四段', 'Sec. 4, Zhongxiao E. Rd.'],
-  ['重慶南路一段', 'Sec. 1, Chongqing S. Rd.'],
+  ['忠孝東路四段', 'Zhongxiao E. Rd. Sec.\u00a04'],
+  ['重慶南路一段', 'Chongqing S. Rd. Sec.\u00a01'],
   ['濟南路', 'Jinan Rd.'],
   ['仁愛路', "Ren'ai Rd."],
   ['中華三路', 'Zhonghua 3rd Rd.'],
+  ['綠川公園', 'Luchuan Park'],
+  ['大社', undefined],
   ['中山路二段162巷', 'Ln. 162'],
   ['建工路287巷1弄', 'Aly. 1, Ln. 287'],
   ['市民大道高架道路', undefined],

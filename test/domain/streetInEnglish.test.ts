@@ -1,4 +1,4 @@
-import {streetInEnglish} from '../../src/language/streetInEnglish';
+import {streetInEnglish} from '../../domain/readings/streetInEnglish';
 
 test.each([
   ['忠孝東路三段', 'Zhongxiao E. Rd. Sec. 3'],
