@@ -205,6 +205,20 @@ test('is saved unasked, and outlasts a restart with no network and a broken down
   await expect(phone.button('Call (02) 2543-3535')).toBeShown();
 });
 
+test('at large type the book starts on the first screen, and a favourite elsewhere names its region', async () => {
+  const phone = await world.open('/phone-book', {fontScale: 2});
+  const {y} = await phone
+    .button(/^Call Chang Gung/)
+    .first()
+    .boundingBox();
+  expect(y).toBeLessThan(600);
+
+  const account = await world.signIn();
+  await account.backend.addFavourite(world.facilities[0].id);
+  const away = await world.open('/phone-book', {account, region: 'TPE'});
+  await expect(away.button(/Qinghe.*East District, Tainan/)).toBeShown();
+});
+
 test('a first launch with no network still has the helplines, and fills when the signal returns', async () => {
   const phone = await world.open('/phone-book', {offline: true});
   await expect(phone.text('You are offline')).toBeShown();

@@ -1,10 +1,16 @@
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {ScrollView, View} from 'react-native';
 import {EMERGENCY_NUMBER, type Helpline} from '../../../domain/helplines';
 import {AppText} from '../../components/AppText';
 import {Touchable} from '../../components/Touchable';
 import {spokenDigits, useCall} from '../../shared/hooks/useCall';
-import {GUTTER, RADIUS, themedStyles, TOUCH} from '../../styles/theme';
+import {
+  GUTTER,
+  RADIUS,
+  themedStyles,
+  TOUCH,
+  useTheme,
+} from '../../styles/theme';
 import {INDEX_WIDTH} from './SideIndex';
 
 interface Props {
@@ -12,13 +18,14 @@ interface Props {
   besideIndex: boolean;
 }
 
-/** Tiles and not rows, so that the book itself starts on the first screen. */
+/** Tiles, in one strip at large type, so that the book itself starts on the first screen. */
 export function Helplines({helplines, besideIndex}: Props) {
   const {t} = useTranslation();
   const {dial} = useCall();
   const styles = useStyles();
-  return (
-    <View style={[styles.tiles, besideIndex && styles.besideIndex]}>
+  const {largeType} = useTheme();
+  const tiles = (
+    <View style={styles.tiles}>
       {helplines.map(({name, number}) => {
         const urgent = number === EMERGENCY_NUMBER;
         const label = t(`phoneBook.helpline.${name}`);
@@ -33,7 +40,7 @@ export function Helplines({helplines, besideIndex}: Props) {
             style={[
               styles.tile,
               urgent && styles.urgent,
-              digits !== number && styles.wide,
+              digits !== number && !largeType && styles.wide,
             ]}
             onPress={() => dial(digits)}>
             <AppText variant="strong" color={urgent ? 'danger' : 'brand'}>
@@ -50,13 +57,29 @@ export function Helplines({helplines, besideIndex}: Props) {
       })}
     </View>
   );
+  return (
+    <View style={[styles.ground, besideIndex && styles.besideIndex]}>
+      {largeType ? (
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="handled">
+          {tiles}
+        </ScrollView>
+      ) : (
+        tiles
+      )}
+    </View>
+  );
 }
 
 const useStyles = themedStyles(({colors, largeType}) => ({
   tiles: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
+    flexWrap: largeType ? 'nowrap' : 'wrap',
     gap: 6,
+  },
+  ground: {
     paddingLeft: GUTTER,
     paddingRight: GUTTER,
     paddingVertical: 10,
@@ -65,11 +88,11 @@ const useStyles = themedStyles(({colors, largeType}) => ({
   besideIndex: {paddingRight: INDEX_WIDTH},
   tile: {
     flexGrow: 1,
-    flexBasis: largeType ? '100%' : '30%',
+    flexBasis: largeType ? 'auto' : '30%',
     minHeight: TOUCH,
     alignItems: 'center',
-    justifyContent: 'center',
-    padding: 4,
+    paddingVertical: 4,
+    paddingHorizontal: largeType ? 10 : 4,
     borderRadius: RADIUS,
     backgroundColor: colors.tint,
   },
