@@ -1,112 +1,129 @@
-import {FACILITY_TYPES, type FacilitySummary} from '../contract/facility';
+import {FACILITY_TYPES} from '../contract/facility';
 import type {Marker} from '../contract/markers';
 import type {Position} from '../distance';
 import {gridFor, INSEPARABLE_DEGREES, isWithin} from './grid';
+import {
+  addTally,
+  emptyTally,
+  layerOf,
+  type Layer,
+  type Place,
+  type Span,
+  type Tally,
+} from './layer';
 import type {Viewport} from './viewport';
 
-type Place = Pick<
-  FacilitySummary,
-  'id' | 'type' | 'displayName' | 'lat' | 'lng'
->;
-
-interface Group extends Position {
-  rows: number[];
+interface Group {
+  tally: Tally;
+  /** Single rows and whole spans. */
+  members: (number | Span)[];
 }
 
-export type Layer = ReturnType<typeof layerOf>;
-
-/** Places laid out in columns, which are many times quicker to pass over than objects. */
-export function layerOf(places: readonly Place[]) {
-  const lats = new Float64Array(places.length);
-  const lngs = new Float64Array(places.length);
-  const types = new Uint8Array(places.length);
-  places.forEach(({lat, lng, type}, row) => {
-    // NaN lies in no area.
-    lats[row] = lat ?? NaN;
-    lngs[row] = lng ?? NaN;
-    types[row] = FACILITY_TYPES.indexOf(type);
-  });
-  return {places, lats, lngs, types};
-}
-
-function groupOf({lats, lngs}: Layer, rows: number[]): Group {
-  let lat = 0;
-  let lng = 0;
-  for (const row of rows) {
-    lat += lats[row]!;
-    lng += lngs[row]!;
-  }
-  return {lat: lat / rows.length, lng: lng / rows.length, rows};
-}
+const centreOf = ({latSum, lngSum, count}: Tally) => ({
+  lat: latSum / count,
+  lng: lngSum / count,
+});
 
 const rounded = (degrees: number) => Math.round(degrees * 1e6) / 1e6;
 
-function markerOf({places, lats, lngs, types}: Layer, group: Group): Marker {
-  const {rows} = group;
-  const firstType = types[rows[0]!]!;
-  const inseparable = rows.every(row =>
-    isWithin(INSEPARABLE_DEGREES, {lat: lats[row]!, lng: lngs[row]!}, group),
-  );
+function markerOf(
+  {places}: Layer,
+  {tally, members}: Group,
+  spot: Position,
+): Marker {
+  const {south, west, north, east, count, types} = tally;
+  const inseparable =
+    isWithin(INSEPARABLE_DEGREES, {lat: south, lng: west}, spot) &&
+    isWithin(INSEPARABLE_DEGREES, {lat: north, lng: east}, spot);
   return {
-    lat: rounded(group.lat),
-    lng: rounded(group.lng),
-    count: rows.length,
-    type: rows.every(row => types[row] === firstType)
-      ? FACILITY_TYPES[firstType]!
-      : null,
-    places: (inseparable ? rows : []).map(row => {
-      const {id, type, displayName} = places[row]!;
-      return {id, type, name: displayName};
-    }),
+    lat: rounded(spot.lat),
+    lng: rounded(spot.lng),
+    count,
+    type: FACILITY_TYPES.find((_, bit) => types === 1 << bit) ?? null,
+    places: (inseparable ? members : [])
+      .flatMap(member =>
+        typeof member === 'number'
+          ? places[member]!
+          : places.slice(member.first, member.first + member.tally.count),
+      )
+      .map(({id, type, displayName}) => ({id, type, name: displayName})),
   };
 }
 
-function rowsByCell(
-  {lats, lngs}: Layer,
-  area: Viewport,
+function groupsByCell(
+  {lats, lngs, addRow, whole}: Layer,
+  {west, south, east, north}: Viewport,
   cellOf: (lat: number, lng: number) => number,
 ) {
-  const {west, south, east, north} = area;
-  const cells = new Map<number, number[]>();
-  // The directory lists neighbours together, so a row is mostly in the last one's cell.
-  let lastCell = -1;
-  let rows: number[] = [];
-  for (let row = 0; row < lats.length; row++) {
-    const lat = lats[row]!;
-    const lng = lngs[row]!;
-    if (lat >= south && lat <= north && lng >= west && lng <= east) {
-      const cell = cellOf(lat, lng);
-      if (cell !== lastCell) {
-        lastCell = cell;
-        rows = cells.get(cell) ?? [];
-        cells.set(cell, rows);
+  const groups = new Map<number, Group>();
+
+  const cellAt = (lat: number, lng: number) =>
+    lat >= south && lat <= north && lng >= west && lng <= east
+      ? cellOf(lat, lng)
+      : null;
+
+  function join(cell: number, member: number | Span) {
+    let group = groups.get(cell);
+    if (!group) {
+      group = {tally: emptyTally(), members: []};
+      groups.set(cell, group);
+    }
+    group.members.push(member);
+    return group.tally;
+  }
+
+  function visit(span: Span) {
+    const {first, tally, halves} = span;
+    if (
+      tally.north < south ||
+      tally.south > north ||
+      tally.east < west ||
+      tally.west > east
+    ) {
+      return;
+    }
+    const corner = cellAt(tally.south, tally.west);
+    if (corner !== null && corner === cellAt(tally.north, tally.east)) {
+      addTally(join(corner, span), tally);
+    } else if (halves) {
+      halves.forEach(visit);
+    } else {
+      for (let row = first; row < first + tally.count; row++) {
+        const cell = cellAt(lats[row]!, lngs[row]!);
+        if (cell !== null) {
+          addRow(join(cell, row), row);
+        }
       }
-      rows.push(row);
     }
   }
-  return cells;
+
+  visit(whole);
+  return groups;
 }
 
 /** Markers whose counts add up to every place in the area. */
 export function clusterLayer(layer: Layer, area: Viewport): Marker[] {
   const grid = gridFor(area);
   // The fullest cells keep their spot, and take in neighbours that would overlap them.
-  const fullestFirst = [...rowsByCell(layer, area, grid.cellOf)].sort(
-    (a, b) => b[1].length - a[1].length || a[0] - b[0],
+  const fullestFirst = [...groupsByCell(layer, area, grid.cellOf)].sort(
+    (a, b) => b[1].tally.count - a[1].tally.count || a[0] - b[0],
   );
-  const kept = new Map<number, Group>();
-  for (const [cell, rows] of fullestFirst) {
-    const group = groupOf(layer, rows);
+  const kept = new Map<number, {spot: Position; group: Group}>();
+  for (const [cell, group] of fullestFirst) {
+    const spot = centreOf(group.tally);
     const host = grid.neighbourSteps
       .map(step => kept.get(cell + step))
-      .find(other => other && isWithin(grid.size, group, other));
+      .find(other => other && isWithin(grid.size, spot, other.spot))?.group;
     if (host) {
-      host.rows = host.rows.concat(rows);
+      addTally(host.tally, group.tally);
+      host.members = host.members.concat(group.members);
     } else {
-      kept.set(cell, group);
+      kept.set(cell, {spot, group});
     }
   }
-  return [...kept.values()].map(group => markerOf(layer, group));
+  return [...kept.values()].map(({group, spot}) =>
+    markerOf(layer, group, spot),
+  );
 }
 
 export const clusterMarkers = (places: readonly Place[], area: Viewport) =>

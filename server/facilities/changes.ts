@@ -69,6 +69,8 @@ function shareRepeats(
   }
 }
 
+// The view online_facilities says the same, but as of now. Only the checkpoint's regions are
+// compared at the next read, so a region switched on and off in between would stay online.
 function toFacility(row: Facility, {liveRegions}: Checkpoint): Facility {
   const listed =
     row.listed && !row.closed && liveRegions.includes(row.regionCode);

@@ -1,10 +1,10 @@
 import {LRUCache} from 'lru-cache';
 import type {SearchFilters} from '../../domain/contract/search';
-import {layerOf, type Layer} from '../../domain/map/clusterMarkers';
+import {layerOf, type Layer} from '../../domain/map/layer';
 import {MINUTE_MS} from '../../domain/taiwanTime';
 import type {Directory} from '../facilities/directory';
 
-/** At 25 bytes each. */
+/** At about 50 bytes each. */
 const PLACES_KEPT = 600_000;
 
 /** Gives the places that match. Each pan and zoom asks for the same ones again, so recent layers are kept. */

@@ -7,7 +7,7 @@ import type {LiveListing, Region} from '../../domain/contract/region';
 import {REGION_CODES, REGIONS} from '../../domain/regions';
 import type {ServerContext} from '../context';
 import {statement} from '../database/statement';
-import {createPhoneBookShelf} from './phoneBooks';
+import {createRegionShelf} from './shelf';
 
 const liveRegions = statement<[], Pick<Region, 'code'>>(
   'live-regions',
@@ -24,7 +24,7 @@ function regionOf(code: string) {
 
 export function regionRoutes({db, directory, now}: ServerContext): Router {
   const router = Router();
-  const phoneBookOf = createPhoneBookShelf();
+  const shelfOf = createRegionShelf(directory, now);
 
   router.get('/regions', async (_request, response) => {
     const rows = await liveRegions(db);
@@ -37,8 +37,7 @@ export function regionRoutes({db, directory, now}: ServerContext): Router {
   });
 
   router.get('/regions/:code/phone-book', async (request, response) => {
-    const region = regionOf(request.params.code);
-    const book = phoneBookOf(region, directory.matching({region}, now()));
+    const book = shelfOf(regionOf(request.params.code)).phoneBook();
     response
       .type('json')
       .vary('Accept-Encoding')
@@ -54,10 +53,8 @@ export function regionRoutes({db, directory, now}: ServerContext): Router {
   });
 
   router.get('/regions/:code/live', (request, response) => {
-    const listed = directory
-      .matching({region: regionOf(request.params.code)}, now())
-      .filter(facility => facility.listed);
-    const items: LiveListing[] = listed.map(({id, bookingEnabled}) => ({
+    const {online} = shelfOf(regionOf(request.params.code));
+    const items: LiveListing[] = online.map(({id, bookingEnabled}) => ({
       facilityId: id,
       bookingEnabled,
       queue: directory.queueOf(id),

@@ -82,6 +82,31 @@ test('at the closest zoom every place is listed, once', () => {
   );
 });
 
+test('neighbours listed together, and so taken whole, give the same markers', () => {
+  const plain = markers =>
+    markers.map(marker => [marker.count, marker.type, listedIds([marker])]);
+  fc.assert(
+    fc.property(screens(fc.constantFrom(8, 13, MAX_ZOOM)), ({places, area}) => {
+      const some = places.slice(0, 8);
+      const copies = Array.from({length: 70}, (_, copy) => copy);
+      const copyOf = (place, copy) => ({
+        ...place,
+        id: `${place.id}x${copy}`,
+        type: place === some[0] && copy === 35 ? 'pharmacy' : 'clinic',
+      });
+      const together = some.flatMap(place =>
+        copies.map(copy => copyOf(place, copy)),
+      );
+      const apart = copies.flatMap(copy =>
+        some.map(place => copyOf(place, copy)),
+      );
+      expect(plain(clusterMarkers(together, area))).toEqual(
+        plain(clusterMarkers(apart, area)),
+      );
+    }),
+  );
+});
+
 test('no two 44-point markers overlap on the screen', () => {
   const northing = ({lat}) =>
     (Math.asinh(Math.tan((lat * Math.PI) / 180)) * 180) / Math.PI;

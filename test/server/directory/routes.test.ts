@@ -137,6 +137,16 @@ test('regions say which are live, and list their online places', async () => {
     {facilityId: 'online', bookingEnabled: true, queue: {nowServing: 18}},
   ]);
   expect(await itemsOf('/regions/HUA/live')).toEqual([]);
+
+  const inHualienWhen = async live => {
+    await server.db.query("UPDATE regions SET live = $1 WHERE code = 'HUA'", [
+      live,
+    ]);
+    await server.refresh();
+    return itemsOf('/regions/HUA/live');
+  };
+  expect(await inHualienWhen(true)).toMatchObject([{facilityId: 'notLive'}]);
+  expect(await inHualienWhen(false)).toEqual([]);
 });
 
 test.each([
