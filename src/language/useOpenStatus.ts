@@ -20,7 +20,8 @@ const COLOR_OF_STATUS: Record<OpenStatus['kind'], ColorName> = {
 export function useOpenStatus(facility: FacilitySummary) {
   const {t} = useTranslation();
   const {weekday} = useCalendarWords();
-  const status = openStatus(facility, taiwanTime(useNow()));
+  const now = taiwanTime(useNow());
+  const status = openStatus(facility, now);
   const trade = facility.type === 'pharmacy' ? '_pharmacy' : '';
 
   const dayOf = ({inDays, day}: {inDays: number; day: number}) => {
@@ -32,11 +33,17 @@ export function useOpenStatus(facility: FacilitySummary) {
       : t('facility.status.nextWeek', {day: weekday(day)});
   };
 
+  // At 9 pm, a bare "until 08:00" reads as an hour ago.
+  const openUntil = (time: string) =>
+    time !== '00:00' && time < now.clock
+      ? t(`facility.status.openOvernight${trade}`, {time})
+      : t(`facility.status.openUntil${trade}`, {time});
+
   const describe = (): string => {
     switch (status.kind) {
       case 'open':
         return status.until
-          ? t(`facility.status.openUntil${trade}`, {time: status.until})
+          ? openUntil(status.until)
           : t(`facility.status.openAllDay${trade}`);
       case 'closed':
         return status.inDays === 0
@@ -61,7 +68,11 @@ export function useOpenStatus(facility: FacilitySummary) {
 
   return {
     kind: status.kind,
-    text: describe(),
+    // "Closed" alone would turn away someone who needs the emergency room.
+    text:
+      facility.hasEmergencyRoom && !facility.closed
+        ? t('facility.status.outpatients', {status: describe()})
+        : describe(),
     color: COLOR_OF_STATUS[status.kind],
   };
 }

@@ -38,6 +38,11 @@ export const facility = {
   status: {
     openUntil: ['看診至 {{time}}', 'Open until {{time}}'],
     openUntil_pharmacy: ['營業至 {{time}}', 'Open until {{time}}'],
+    openOvernight: ['看診至明天 {{time}}', 'Open until {{time}} tomorrow'],
+    openOvernight_pharmacy: [
+      '營業至明天 {{time}}',
+      'Open until {{time}} tomorrow',
+    ],
     openAllDay: ['24 小時看診', 'Open 24 hours'],
     openAllDay_pharmacy: ['24 小時營業', 'Open 24 hours'],
     opensAt: ['休診中，{{time}} 開診', 'Closed, opens at {{time}}'],
@@ -53,13 +58,14 @@ export const facility = {
     usuallyOpen: ['{{part}}通常有診', 'Usually open this {{part}}'],
     usuallyOpen_pharmacy: ['{{part}}通常有營業', 'Usually open this {{part}}'],
     usuallyClosed: [
-      '通常{{day}}{{part}}開診',
+      '通常{{day}}{{part}}才開診',
       'Usually closed until {{day}} {{part}}',
     ],
     usuallyClosed_pharmacy: [
-      '通常{{day}}{{part}}開門',
+      '通常{{day}}{{part}}才開門',
       'Usually closed until {{day}} {{part}}',
     ],
+    outpatients: ['門診：{{status}}', 'Outpatients: {{status}}'],
     today: ['今天', 'this'],
     tomorrow: ['明天', 'tomorrow'],
     nextWeek: ['下{{day}}', 'next {{day}}'],

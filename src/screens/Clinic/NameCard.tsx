@@ -38,9 +38,7 @@ export function NameCard({facility}: {facility: FacilitySummary}) {
         </AppText>
         <View style={styles.status}>
           <AppText variant="label" color={status.color} centred>
-            {emergency
-              ? t('clinic.outpatients', {status: status.text})
-              : status.text}
+            {status.text}
           </AppText>
           {emergency && (
             <Tag
