@@ -1,6 +1,7 @@
 import {HOUR_MS} from '../../domain/taiwanTime';
 import {setUpWorld} from '../support/browser';
 import {daily} from '../support/fixtures';
+import {listed} from '../support/lists';
 
 const NAMES = [...'一二三四五六七八九'].map(number => `第${number}診所`);
 
@@ -17,6 +18,13 @@ const world = setUpWorld({
       bookingEnabled: index === 0,
     })),
     {name: '好晴藥局', type: 'pharmacy', specialties: []},
+    ...Array(12).fill({lat: 23.01, lng: 120.1851}),
+    {
+      nameEn: 'Lunchtime Clinic',
+      lat: 23.02,
+      lng: 120.1851,
+      hours: daily('12:00', '13:00'),
+    },
     {
       name: '松菸診所',
       regionCode: 'TPE',
@@ -102,7 +110,7 @@ test('nearby names its origin, and location is asked for only on request', async
   await world.staff.setQueue(world.facilities[0].id, {updatedAt: world.now()});
   const phone = await world.open('/');
   await expect(
-    phone.button(/第一診所.*0\.1 km Open until 12:00 Now serving 18 Book/),
+    phone.button(/第一診所.*0\.1\skm Open until 12:00 Now serving 18 Book/),
   ).toBeShown();
   await expect(phone.text('from the centre of Tainan')).toBeShown();
   expect(await phone.button(/^Call/).count()).toBe(5);
@@ -111,7 +119,7 @@ test('nearby names its origin, and location is asked for only on request', async
   await phone.button('Near me').click();
   await phone.answer('Allow');
   await expect(phone.text('from your position')).toBeShown();
-  await expect(phone.button(/松菸診所.*0\.2 km/)).toBeShown();
+  await expect(phone.button(/松菸診所.*0\.2\skm/)).toBeShown();
   const saved = await phone.page.evaluate(() =>
     JSON.stringify({...localStorage, 'dev:phone': ''}),
   );
@@ -125,7 +133,14 @@ test('nearby names its origin, and location is asked for only on request', async
 
   await world.pass(3 * HOUR_MS);
   await expect(phone.text('Closed, opens tomorrow 09:00')).toBeShown();
-  await expect(phone.button('In an emergency, call 119')).toBeShown();
+  await expect(async () => (await listed(phone)).slice(3)).toBecome([
+    'Clinic 4',
+    'Lunchtime Clinic',
+  ]);
+  await expect(phone.button('call 119')).toBeGone();
+
+  await world.pass(HOUR_MS);
+  await expect(phone.button('Emergency: call 119')).toBeShown();
 });
 
 test('Home paints from the device while every request is still unanswered', async () => {
@@ -133,7 +148,16 @@ test('Home paints from the device while every request is still unanswered', asyn
   const {id} = world.facilities[8];
   await account.backend.addFavourite(id);
   await account.backend.setPins([id]);
-  const phone = await world.open('/', {account});
+  const phone = await world.open('/', {account, offline: true});
+  await expect(phone.button('Look in the phone book')).toBeShown();
+  await expect(phone.text('Showing what is saved')).toBeGone();
+
+  await phone.page.route('**/api/**', route => route.fulfill({status: 503}));
+  await phone.set({offline: false});
+  await expect(() => phone.text('could not be loaded').count()).toBecome(4);
+  await phone.page.unrouteAll({behavior: 'wait'});
+  await phone.button('Try again').first().click();
+
   const expectHome = async () => {
     await expect(phone.button('12% 250 / 2000 ml')).toBeShown();
     await expect(phone.text('第一診所')).toBeShown();

@@ -4,6 +4,7 @@ export const home = {
     afternoon: ['午安', 'Good afternoon'],
     evening: ['晚安', 'Good evening'],
   },
+  water: ['今日喝水', 'Water today'],
   nearby: {
     title: ['附近診所', 'Nearby'],
     fromPosition: ['依你的位置', 'from your position'],
@@ -12,7 +13,7 @@ export const home = {
     locate: ['用我的位置', 'Near me'],
     none: ['這裡還沒有診所資料', 'No clinics here yet'],
     noneHint: ['換個縣市看看', 'Try another region'],
-    emergency: ['緊急狀況請撥 119', 'In an emergency, call 119'],
+    emergency: ['緊急請撥 119', 'Emergency: call 119'],
     emergencyRooms: ['急診', 'Emergency'],
     emergencyHint: ['救護車與消防', 'Ambulance and fire'],
   },
@@ -45,7 +46,7 @@ export const region = {
   change: ['{{region}}，切換縣市', '{{region}}, change region'],
   live: ['線上服務', 'Live'],
   liveMeaning: [
-    '標示「線上服務」的縣市可查看診進度、線上預約。其他縣市可查院所與電話。',
+    '每個縣市都能查院所。標示「線上服務」的另有看診進度與預約。',
     'Live regions have queues and online booking. Every region has the full directory.',
   ],
   liveUnknown: [

@@ -3,14 +3,17 @@ import {useQuery, useQueryClient} from '@tanstack/react-query';
 import {useEffect, useRef} from 'react';
 import {QUEUE_POLL_MS} from '../../../domain/queue';
 import {REGIONS} from '../../../domain/regions';
+import {isAnyNear} from '../../../domain/searchRules';
+import {taiwanTime} from '../../../domain/taiwanTime';
 import {useOrigin} from '../../shared/hooks/useWhereabouts';
 import {useRegion} from '../../shared/redux/hooks';
 import {useSession} from '../../shared/session/useSession';
 import {NEARBY, SAVED_ON_DEVICE} from '../queryClient';
+import {nearestWithOneOpen} from './nearestWithOneOpen';
 
 export const NEARBY_COUNT = 5;
 
-/** The nearest clinics, and whether they were measured from the phone's position. */
+/** The nearest clinics, with an open one if any is near, and whether they were measured from the phone's position. */
 export function useNearbyClinics() {
   const {backend} = useSession();
   const queryClient = useQueryClient();
@@ -26,11 +29,19 @@ export function useNearbyClinics() {
     refetchInterval: useIsFocused() && QUEUE_POLL_MS,
     async queryFn({signal}) {
       // From a position, the nearest clinic may be over the region's border.
-      const {items} = await backend.search(
-        {type: 'clinic', lat, lng, region: isPosition ? undefined : region},
-        signal,
+      const around = {lat, lng, region: isPosition ? undefined : region};
+      const [{items}, open] = await Promise.all([
+        backend.search({...around, type: 'clinic'}, signal),
+        backend.search({...around, type: 'clinic', openNow: true}, signal),
+      ]);
+      const fartherOpen = open.items.filter(
+        hit => isAnyNear([hit]) && !items.some(({id}) => id === hit.id),
       );
-      const clinics = items.slice(0, NEARBY_COUNT).map(clinic => ({
+      const clinics = nearestWithOneOpen(
+        [...items, ...fartherOpen],
+        NEARBY_COUNT,
+        taiwanTime(new Date()),
+      ).map(clinic => ({
         ...clinic,
         // Saved distances would give the position away too.
         distanceKm: null,
@@ -55,11 +66,11 @@ export function useNearbyClinics() {
   }, [region, lat, lng, settled, queryClient]);
 
   const phone = isPosition ? {lat, lng} : null;
-  const {data, error, refetch} = query;
+  const {data, error} = query;
   return {
     data,
     error,
-    refetch,
+    isPosition: data?.isPosition ?? isPosition,
     /** Null while a saved list waits for the phone's position. */
     origin: data?.isPosition ? phone : REGIONS[region],
   };

@@ -13,11 +13,13 @@ import {useAppointments} from '../../network/appointments/useAppointments';
 import {ROUTES} from '../../routes/names';
 import {useOpenTab} from '../../routes/useOpenTab';
 import {useNow} from '../../shared/hooks/useNow';
+import {useRefreshHome} from './useRefreshHome';
 
 export function AppointmentsSection() {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const openTab = useOpenTab();
+  const refresh = useRefreshHome();
   const query = useAppointments();
   const visits = visitsForHome(query.data ?? [], useNow());
 
@@ -37,7 +39,7 @@ export function AppointmentsSection() {
       {!query.isLoading && visits.length === 0 && (
         <RowsCard>
           {query.isLoadingError ? (
-            <FailureRow error={query.error} onRetry={query.refetch} />
+            <FailureRow error={query.error} onRetry={refresh} />
           ) : (
             <ListRow
               icon={CalendarCheck}

@@ -51,7 +51,7 @@ export function FeaturedCard({
 
 const useStyles = themedStyles(({largeType}) => ({
   card: {
-    width: largeType ? 264 : 188,
+    width: largeType ? 264 : 208,
     paddingHorizontal: 0,
     paddingVertical: 0,
   },

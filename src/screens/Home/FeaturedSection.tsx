@@ -8,22 +8,35 @@ import {ListRow} from '../../components/ListRow';
 import {Section} from '../../components/Section';
 import {FailureRow} from '../../components/states/Failure';
 import {SkeletonRows} from '../../components/states/Loading';
+import {useAppointments} from '../../network/appointments/useAppointments';
 import {useFavourites} from '../../network/favourites/useFavourites';
 import {ROUTES} from '../../routes/names';
 import {useOpenTab} from '../../routes/useOpenTab';
+import {useDebounced} from '../../shared/hooks/useDebounced';
 import {GUTTER} from '../../styles/theme';
 import {FeaturedCard} from './FeaturedCard';
+import {useRefreshHome} from './useRefreshHome';
+
+const WAIT_FOR_VISITS_MS = 1000;
 
 export function FeaturedSection() {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const openTab = useOpenTab();
-  const {data, error, isLoading, refetch} = useFavourites({
+  const refresh = useRefreshHome();
+  const {data, error, isLoading} = useFavourites({
     followQueues: useIsFocused(),
   });
   const pinned = data?.filter(favourite => favourite.pinned) ?? [];
   const hasFavourites = Boolean(data?.length);
   const manage = () => navigation.navigate(ROUTES.Favourites);
+
+  // The visits above have no known height until they arrive, and would push these cards from under a finger.
+  const visitsLoading = useAppointments().isLoading;
+  const hasWaited = useDebounced(!isLoading, WAIT_FOR_VISITS_MS);
+  if (visitsLoading && !hasWaited) {
+    return null;
+  }
 
   const content = () => {
     if (isLoading) {
@@ -47,7 +60,7 @@ export function FeaturedSection() {
     return (
       <RowsCard>
         {error && !data ? (
-          <FailureRow error={error} onRetry={refetch} />
+          <FailureRow error={error} onRetry={refresh} />
         ) : (
           <ListRow
             icon={Star}

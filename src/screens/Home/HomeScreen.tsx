@@ -1,10 +1,8 @@
 import {useScrollToTop} from '@react-navigation/native';
-import {useQueryClient} from '@tanstack/react-query';
 import {useRef} from 'react';
 import {RefreshControl, ScrollView, View} from 'react-native';
 import {ReminderOffer} from '../../components/ReminderOffer';
 import {Screen} from '../../components/Screen';
-import {SavedDataBanner} from '../../components/states/Failure';
 import {usePullToRefresh} from '../../shared/hooks/usePullToRefresh';
 import {GUTTER, themedStyles} from '../../styles/theme';
 import {AppointmentsSection} from './AppointmentsSection';
@@ -12,14 +10,13 @@ import {FeaturedSection} from './FeaturedSection';
 import {Masthead} from './Masthead';
 import {NearbySection} from './NearbySection';
 import {ResumeCard} from './ResumeCard';
+import {useRefreshHome} from './useRefreshHome';
 import {WaterCard} from './WaterCard';
 
 /** Each card reads its own data, so it loads, fails and renders on its own. */
 export function HomeScreen() {
   const styles = useStyles();
-  const queryClient = useQueryClient();
-  const refresh = () => queryClient.refetchQueries({type: 'active'});
-  const pull = usePullToRefresh(refresh);
+  const pull = usePullToRefresh(useRefreshHome());
   const scroller = useRef<ScrollView>(null);
   useScrollToTop(scroller);
 
@@ -33,10 +30,9 @@ export function HomeScreen() {
         <View style={styles.mastheadFoot} />
         <WaterCard />
         <ResumeCard />
-        <ReminderOffer />
-        <SavedDataBanner error={null} onRetry={refresh} />
         <NearbySection />
         <AppointmentsSection />
+        <ReminderOffer />
         <FeaturedSection />
       </ScrollView>
     </Screen>

@@ -7,7 +7,7 @@ import {defaultGoalMl} from '../../../domain/water/goal';
 import {percentOfGoal} from '../../../domain/water/progress';
 import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
-import {Card, RowsCard} from '../../components/Card';
+import {Card} from '../../components/Card';
 import {Icon} from '../../components/Icon';
 import {ProgressRing} from '../../components/ProgressRing';
 import {FailureRow} from '../../components/states/Failure';
@@ -21,26 +21,38 @@ import {useDeviceDispatch, useDeviceState} from '../../shared/redux/hooks';
 import {intentCleared} from '../../shared/redux/intent';
 import {useAskToSignIn} from '../../shared/session/useAskToSignIn';
 import {useSession} from '../../shared/session/useSession';
-import {themedStyles} from '../../styles/theme';
+import {themedStyles, useTheme} from '../../styles/theme';
+import {useRefreshHome} from './useRefreshHome';
 
 const GLASS_ML = 250;
 const HEIGHT = 92;
+
+/** With the button below the figures. */
+const stackedHeight = (fontScale: number) => 67 + 64 * fontScale;
 
 export function WaterCard() {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const styles = useStyles();
   const {userId} = useSession();
-  const {data, error, refetch} = useWaterToday();
+  const {fontScale, largeType} = useTheme();
+  const refresh = useRefreshHome();
+  const {data, error} = useWaterToday();
   const drink = useDrink(data?.self.id);
 
   if (userId && !data) {
     return error ? (
-      <RowsCard style={styles.failed}>
-        <FailureRow error={error} onRetry={refetch} />
-      </RowsCard>
+      <Card style={styles.failed}>
+        <AppText variant="note" color="quiet">
+          {t('home.water')}
+        </AppText>
+        <FailureRow error={error} onRetry={refresh} />
+      </Card>
     ) : (
-      <SkeletonRows count={1} height={HEIGHT} />
+      <SkeletonRows
+        count={1}
+        height={largeType ? stackedHeight(fontScale) : HEIGHT}
+      />
     );
   }
 
@@ -53,9 +65,11 @@ export function WaterCard() {
         accessibilityHint={t('water.title')}
         style={styles.progress}
         onPress={() => navigation.navigate(ROUTES.Diary)}>
-        <ProgressRing percent={percent} size={60} thickness={7}>
-          <Icon icon={Droplet} size={20} color="accent" fill="accent" />
-        </ProgressRing>
+        {!largeType && (
+          <ProgressRing percent={percent} size={60} thickness={7}>
+            <Icon icon={Droplet} size={20} color="accent" fill="accent" />
+          </ProgressRing>
+        )}
         <View style={styles.words}>
           <AppText variant="note" color="quiet">
             {t('water.today', {percent})}
@@ -126,7 +140,7 @@ const useStyles = themedStyles(({largeType}) => ({
         gap: 6,
         paddingVertical: 8,
       },
-  failed: {minHeight: HEIGHT, justifyContent: 'center'},
+  failed: {gap: 0, paddingTop: 10, paddingBottom: 0},
   progress: {
     flexGrow: 1,
     flexShrink: 1,
