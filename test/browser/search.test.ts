@@ -108,6 +108,12 @@ test('filters mix, the map keeps them, and a search is remembered', async () => 
   await phone.button('dentist', {exact: true}).click();
   await expect(async () => (await listed(phone)).length).toBecome(4);
   expect(await box.inputValue()).toBe('dentist');
+
+  await phone.button('Near me').click();
+  await phone.answer('Allow');
+  await expect(async () => (await listed(phone))[0]).toBecome(
+    'Northern Dental',
+  );
 });
 
 test('"Find a clinic to book" lists those that can be booked, and marks an English name', async () => {
@@ -226,7 +232,10 @@ test('a slow search offers a retry, and offline leads to the phone book with the
   await expect(phone.button(/^Call Day Pharmacy/)).toBeShown();
 
   await phone.set({offline: true});
+  await box.fill('胸痛');
+  await expect(phone.button(/call 119/)).toBeShown();
   await box.fill('月光');
+  await expect(phone.button(/call 119/)).toBeGone();
   await expect(phone.role('heading', 'You are offline')).toBeShown();
   await expect(
     phone.text(/Your Tainan phone book is on this phone/),
@@ -246,6 +255,28 @@ test('with nothing open nearby at night, it offers 119 and emergency rooms', asy
   ]);
   await phone.button(/call 119/).click();
   await expect(phone.page.locator('dialog').getByText('tel:119')).toBeShown();
+});
+
+test('typed words for an emergency, or for what is open, bring the same help as the filters', async () => {
+  world.setClock('2027-01-08T02:00:00+08:00');
+  const phone = await world.open('/search?q=台大');
+  const ambulance = phone.button(/call 119/);
+  await expect(phone.text('Outpatients: Call to check hours')).toBeShown();
+
+  for (const [text, places, urgent] of [
+    ['急診', ['General Hospital'], true],
+    ['Taipei dentist open now', ['Northern Dental'], false],
+    ['dentist open now', ['General Hospital', 'Northern Dental'], true],
+    ['明天 牙醫', ['Booked Dental'], false],
+    ['今晚 眼科', ['General Hospital'], true],
+  ]) {
+    await phone.role('searchbox').fill(text);
+    await expect(async () => [
+      await listed(phone),
+      await ambulance.isVisible(),
+    ]).toBecome([places, urgent]);
+    await expect(phone.text('Outpatients')).toBeGone();
+  }
 });
 
 test('on Lunar New Year’s Day, places known only by their usual week are not called open', async () => {

@@ -47,11 +47,15 @@ export function NothingFound({
       />
     );
   }
+  const reasons = [
+    (text || !filtered) && hint,
+    filtered && t('search.noneFiltered'),
+  ];
   return (
     <NoticeCard
       icon={SearchX}
       title={title}
-      message={filtered ? t('search.noneFiltered') : hint}>
+      message={reasons.filter(Boolean).join('\n')}>
       {children}
       {filtered && (
         <Button

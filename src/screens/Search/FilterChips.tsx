@@ -13,9 +13,9 @@ export type Choices = Omit<SearchFilters, 'q'>;
 
 const ORDER = [
   'openNow',
+  'specialty',
   'region',
   'type',
-  'specialty',
   'booking',
   'verified',
   'emergency',

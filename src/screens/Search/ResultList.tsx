@@ -19,10 +19,12 @@ import type {
   useSearch,
 } from '../../network/facilities/useSearch';
 import {ROUTES} from '../../routes/names';
+import {useWhereabouts} from '../../shared/hooks/useWhereabouts';
 import {GUTTER, RADIUS, themedStyles} from '../../styles/theme';
 import type {Choices} from './FilterChips';
 import {NoResults} from './NoResults';
 import {ResultRow} from './ResultRow';
+import {urgencyOf} from './urgency';
 import {UrgentHelp} from './UrgentHelp';
 import type {SearchOrigin} from './useSearchOrigin';
 
@@ -40,6 +42,11 @@ export function ResultList({results, search, origin, onChoose}: Props) {
   const list = useRef<FlashListRef<SearchHit>>(null);
   const asked = hashKey([filters]);
   useLayoutEffect(() => list.current?.scrollToTop({animated: false}), [asked]);
+
+  const urgency = urgencyOf(filters, hits);
+  const refused = useWhereabouts().whereabouts?.permission === 'denied';
+  const offersLocation =
+    !filters.region && (urgency !== null || (!refused && hits.length > 0));
 
   const loadMore = () => {
     if (search.hasNextPage && !search.isFetchingNextPage) {
@@ -61,7 +68,12 @@ export function ResultList({results, search, origin, onChoose}: Props) {
             index === hits.length - 1 && styles.last,
           ]}>
           {index > 0 && <Divider />}
-          <ResultRow hit={item} filters={filters} />
+          <ResultRow
+            hit={item}
+            q={filters.q}
+            standingIn={origin.standingIn}
+            emergency={urgency === 'emergency'}
+          />
         </View>
       )}
       ListHeaderComponent={
@@ -70,19 +82,21 @@ export function ResultList({results, search, origin, onChoose}: Props) {
             error={search.isRefetchError ? search.error : null}
             onRetry={search.refetch}
           />
-          {(filters.openNow || filters.emergency) && !filters.region && (
-            <LocateChip />
-          )}
+          {offersLocation && <LocateChip />}
           <UrgentHelp results={results} origin={origin} onChoose={onChoose} />
           {/* Brings a gap only when something stands above it. */}
           <View />
         </View>
       }
-      ListEmptyComponent={<NoResults filters={filters} onChoose={onChoose} />}
+      ListEmptyComponent={
+        <View style={styles.spaced}>
+          <NoResults filters={filters} onChoose={onChoose} />
+        </View>
+      }
       ListFooterComponent={
         hits.length > 0 ? <Foot search={search} text={filters.q} /> : null
       }
-      ListFooterComponentStyle={styles.footer}
+      ListFooterComponentStyle={styles.spaced}
       contentContainerStyle={{
         paddingHorizontal: GUTTER,
         paddingBottom: insets.bottom + GUTTER,
@@ -134,5 +148,5 @@ const useStyles = themedStyles(({colors}) => ({
   row: {paddingHorizontal: CARD_PADDING, backgroundColor: colors.card},
   first: {borderTopLeftRadius: RADIUS, borderTopRightRadius: RADIUS},
   last: {borderBottomLeftRadius: RADIUS, borderBottomRightRadius: RADIUS},
-  footer: {paddingTop: 12},
+  spaced: {paddingTop: 12},
 }));

@@ -1,38 +1,39 @@
 import {memo} from 'react';
-import type {SearchFilters, SearchHit} from '../../../domain/contract/search';
+import type {SearchHit} from '../../../domain/contract/search';
 import {formatDistance} from '../../../domain/distance';
-import {highlight} from '../../../domain/search/highlight';
+import type {RegionCode} from '../../../domain/regions';
 import {AppText} from '../../components/AppText';
 import {FacilityRow} from '../../components/facility/FacilityRow';
 import {Highlighted} from '../../components/facility/Highlighted';
 import {StatusTags} from '../../components/facility/StatusTags';
 import {dotted, usePlaceWords} from '../../language/usePlaceWords';
 import {useWhereWords} from '../../language/useWhereWords';
+import {isAskedFor} from './isAskedFor';
 
 /** Fewer characters of a street or a number match by chance. */
 const TELLING = 3;
 
-const isAskedFor = (text: string, query: string) =>
-  highlight(text, query).some(
-    part => part.matched && part.text.length >= TELLING,
-  );
-
 interface Props {
   hit: SearchHit;
-  filters: SearchFilters;
+  q?: string;
+  /** The region that goes without saying. */
+  standingIn: RegionCode | null;
+  emergency: boolean;
 }
 
 /** The street and the number are shown only when they are why the place was found. */
 export const ResultRow = memo(function Result({
   hit,
-  filters: {q = '', emergency},
+  q = '',
+  standingIn,
+  emergency,
 }: Props) {
   const words = usePlaceWords();
   const {street, distanceKm} = hit;
   const phone = words.phone(hit);
   const where = useWhereWords()(hit, {
-    region: true,
-    street: isAskedFor(street ?? '', q),
+    region: hit.regionCode !== standingIn,
+    street: isAskedFor(street ?? '', q, TELLING),
   });
 
   return (
@@ -50,7 +51,7 @@ export const ResultRow = memo(function Result({
             ` · ${formatDistance(distanceKm).replace(' ', '\u00a0')}`}
         </>
       }>
-      {hit.phone !== null && isAskedFor(phone, q) && (
+      {hit.phone !== null && isAskedFor(phone, q, TELLING) && (
         <AppText variant="note">
           <Highlighted text={phone} query={q} shortest={TELLING} />
         </AppText>

@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import type {SearchFilters, SearchHit} from '../../../domain/contract/search';
 import {positionOf} from '../../../domain/distance';
 import {FacilityMap} from '../../components/map/FacilityMap';
+import {Body} from '../../components/Screen';
 import {Spinner} from '../../components/states/Loading';
 import {useSearch} from '../../network/facilities/useSearch';
 import {NoReplyError} from '../../network/failure';
@@ -12,6 +13,8 @@ import type {Choices} from './FilterChips';
 import {ResultList} from './ResultList';
 import {ResultsBar, type ResultView} from './ResultsBar';
 import {SearchFailure} from './SearchFailure';
+import {urgencyOf} from './urgency';
+import {AmbulanceCard} from './UrgentHelp';
 import {useSearchOrigin} from './useSearchOrigin';
 
 /** The map opens on the best few, as all twenty can span the island. */
@@ -41,15 +44,25 @@ export function Results({filters, typed, view, onView, onChoose}: Props) {
     typed,
   );
 
+  // 119 must not wait for the server.
+  const ambulance = urgencyOf(filters) === 'emergency' && <AmbulanceCard />;
+
   // Offline, the outcome is known: neither a spinner nor older results should show between keystrokes.
   const error = online ? search.error : new NoReplyError('offline');
   if (error && (!search.data || search.isPlaceholderData)) {
     return (
-      <SearchFailure text={typed} failed={{error, onRetry: search.refetch}} />
+      <SearchFailure text={typed} failed={{error, onRetry: search.refetch}}>
+        {ambulance}
+      </SearchFailure>
     );
   }
   if (!results) {
-    return <Spinner />;
+    return (
+      <Body>
+        {ambulance}
+        <Spinner />
+      </Body>
+    );
   }
   return (
     <>

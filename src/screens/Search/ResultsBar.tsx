@@ -40,6 +40,9 @@ export function ResultsBar({
   const waiting = useDebounced(searching, NOTICEABLE_MS) && searching;
   const order = ranked ? 'best' : 'nearest';
   const other = view === 'list' ? 'map' : 'list';
+  const from = centreOf
+    ? t('home.nearby.fromCentre', {region: shortRegion(centreOf)})
+    : t('home.nearby.fromPosition');
 
   function show(next: ResultView) {
     Keyboard.dismiss();
@@ -65,9 +68,7 @@ export function ResultsBar({
           color="quiet"
           maxScale={1.5}
           style={styles.origin}>
-          {centreOf
-            ? t('home.nearby.fromCentre', {region: shortRegion(centreOf)})
-            : t('home.nearby.fromPosition')}
+          {largeType ? t('search.distances', {from}) : from}
         </AppText>
       </View>
       {largeType ? (

@@ -1,5 +1,6 @@
 import BookUser from 'lucide-react-native/icons/book-user';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
 import {NoticeCard} from '../../components/NoticeCard';
@@ -16,10 +17,12 @@ interface Props {
   text: string;
   /** Absent when the phone is offline and nothing has been asked yet. */
   failed?: {error: unknown; onRetry(): unknown};
+  /** Goes above the notice. */
+  children?: ReactNode;
 }
 
 /** Points to the phone book, which needs no server, and takes the text along. */
-export function SearchFailure({text, failed}: Props) {
+export function SearchFailure({text, failed, children}: Props) {
   const {t} = useTranslation();
   const openTab = useOpenTab();
   const words = usePlaceWords();
@@ -38,6 +41,7 @@ export function SearchFailure({text, failed}: Props) {
   );
   return (
     <Body centred>
+      {children}
       {failed ? (
         <FailureNotice
           {...failed}

@@ -1,7 +1,6 @@
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import Moon from 'lucide-react-native/icons/moon';
 import {useTranslation} from 'react-i18next';
-import type {Position} from '../../../domain/distance';
 import {isPublicHoliday} from '../../../domain/holidays';
 import {isAnyNear} from '../../../domain/searchRules';
 import {taiwanTime} from '../../../domain/taiwanTime';
@@ -12,19 +11,25 @@ import {RowsCard} from '../../components/Card';
 import {Section} from '../../components/Section';
 import {FailureRow} from '../../components/states/Failure';
 import {SkeletonRows} from '../../components/states/Loading';
+import {useLanguage} from '../../language/LanguageProvider';
+import {useWhereWords} from '../../language/useWhereWords';
 import {
   useSearch,
   type SearchResults,
 } from '../../network/facilities/useSearch';
 import {useNow} from '../../shared/hooks/useNow';
 import type {Choices} from './FilterChips';
+import {isAskedFor} from './isAskedFor';
 import {ResultRow} from './ResultRow';
+import {urgencyOf} from './urgency';
+import type {SearchOrigin} from './useSearchOrigin';
 
 const EMERGENCY_ROOMS = 3;
+const SHORTEST_PLACE_NAME = {en: 4, 'zh-TW': 2};
 
 interface Props {
   results: SearchResults;
-  origin: Position;
+  origin: SearchOrigin;
   onChoose(choices: Choices): void;
 }
 
@@ -36,16 +41,18 @@ export function UrgentHelp({
 }: Props) {
   const {t} = useTranslation();
   const holiday = isPublicHoliday(taiwanTime(useNow()).date);
-  if (!filters.openNow) {
-    return filters.emergency ? <AmbulanceCard /> : null;
+  const language = useLanguage();
+  const whereOf = useWhereWords();
+  const urgency = urgencyOf(filters, hits);
+  if (urgency === null || urgency === 'emergency') {
+    return urgency && <AmbulanceCard />;
   }
 
-  const {type, specialty, region, booking, verified} = filters;
-  const action = {
-    label: t('search.showClosed'),
-    onPress: () => onChoose({type, specialty, region, booking, verified}),
-  };
-  const holidayBanner = holiday && (
+  const {q = '', openNow, ...others} = filters;
+  const action = openNow
+    ? {label: t('search.showClosed'), onPress: () => onChoose(others)}
+    : undefined;
+  const holidayBanner = holiday && urgency === 'now' && (
     <Banner
       icon={CalendarOff}
       title={t('search.holiday')}
@@ -53,7 +60,9 @@ export function UrgentHelp({
       action={action}
     />
   );
-  if (isAnyNear(hits)) {
+  // Whoever types a place means near that place.
+  const where = hits[0] ? whereOf(hits[0], {region: true, street: false}) : '';
+  if (isAnyNear(hits) || isAskedFor(where, q, SHORTEST_PLACE_NAME[language])) {
     return holidayBanner;
   }
   return (
@@ -77,7 +86,7 @@ export function UrgentHelp({
   );
 }
 
-const AmbulanceCard = () => (
+export const AmbulanceCard = () => (
   <RowsCard>
     <AmbulanceRow />
   </RowsCard>
@@ -96,7 +105,12 @@ function EmergencyRooms({origin}: Pick<Props, 'origin'>) {
           {data?.hits
             .slice(0, EMERGENCY_ROOMS)
             .map(hit => (
-              <ResultRow key={hit.id} hit={hit} filters={data.filters} />
+              <ResultRow
+                key={hit.id}
+                hit={hit}
+                standingIn={origin.standingIn}
+                emergency
+              />
             )) ?? <FailureRow error={error} onRetry={refetch} />}
         </RowsCard>
       ) : (

@@ -10,6 +10,8 @@ const MOVED_KM = 0.2;
 export interface SearchOrigin extends Position {
   /** Null for the phone's own position. */
   centreOf: RegionCode | null;
+  /** Null for a region's centre. */
+  standingIn: RegionCode | null;
 }
 
 /** The phone's position when it is in the filtered or else the chosen region; otherwise that region's centre. */
@@ -24,5 +26,10 @@ export function useSearchOrigin(filtered?: RegionCode): SearchOrigin {
   if (distanceKm(steady, latest) > MOVED_KM) {
     setSteady(latest);
   }
-  return {lat: steady.lat, lng: steady.lng, centreOf: position ? null : region};
+  return {
+    lat: steady.lat,
+    lng: steady.lng,
+    centreOf: position ? null : region,
+    standingIn: position && region,
+  };
 }
