@@ -1,4 +1,4 @@
-import {REGIONS} from '../../domain/regions';
+import {DEFAULT_REGION, REGIONS} from '../../domain/regions';
 import {setUpWorld} from '../support/browser';
 import {daily} from '../support/fixtures';
 
@@ -64,13 +64,16 @@ test('acceptance 10: with location denied, the map centres on the region and mar
   await phone.page.waitForURL(`**/${clinic.id}`);
 });
 
-test('opening the map asks for the location, and it can always return there', async () => {
-  const phone = await world.open('/map', {region: 'TPE', position: IN_TAIPEI});
+test('opening the map asks for the location, goes there on a first start, and can always return', async () => {
+  const position = {lat: lat - 0.001, lng};
+  const phone = await world.open('/', {region: DEFAULT_REGION, position});
   await phone.page.emulateMedia({reducedMotion: 'reduce'});
+  await expect(phone.button('Near me')).toBeShown();
+  await phone.role('tab', 'Map').click();
   await phone.answer('Allow');
   const dot = phone.page.frameLocator('iframe').locator('.position');
   await expect(isCentred(phone, dot)).toBecome(true);
-  await markerOf(phone, '青田醫院, Hospital').hover();
+  await markerOf(phone, '晴禾小兒科診所, Clinic').hover();
 
   await phone.page.mouse.down();
   await phone.page.mouse.move(60, 250, {steps: 2});

@@ -1,19 +1,15 @@
-import {useEffect, useState} from 'react';
+import {useState} from 'react';
 import type {SearchFilters} from '../../../domain/contract/search';
 import {FacilityMap} from '../../components/map/FacilityMap';
 import {Screen} from '../../components/Screen';
-import {useWhereabouts} from '../../shared/hooks/useWhereabouts';
 import {MapHeader} from './MapHeader';
 import {NearestList} from './NearestList';
+import {useLocateOnOpening} from './useLocateOnOpening';
 
 export function MapScreen() {
   const [filters, setFilters] = useState<SearchFilters>({});
   const [view, setView] = useState<'map' | 'list' | 'mapFailed'>('map');
-
-  const {locate} = useWhereabouts();
-  useEffect(() => {
-    void locate();
-  }, [locate]);
+  useLocateOnOpening();
 
   const header = (
     <MapHeader
