@@ -1,12 +1,14 @@
-import {useIsFocused} from '@react-navigation/native';
+import {useIsFocused, useNavigation} from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import {Fragment} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AccessibilityInfo, ScrollView, View} from 'react-native';
 import Modal from 'react-native-modal';
 import type {Marker} from '../../../domain/contract/markers';
+import {ROUTES} from '../../routes/names';
 import {GUTTER, themedStyles, useTheme} from '../../styles/theme';
 import {AppText} from '../AppText';
+import {Button} from '../Button';
 import {Divider} from '../Card';
 import {IconButton} from '../IconButton';
 import {floatingShadow} from './floatingShadow';
@@ -31,12 +33,14 @@ export function PlaceSheet({
   onHeight,
 }: Props) {
   const {t} = useTranslation();
+  const navigation = useNavigation();
   const styles = useStyles();
+  const [first] = places;
   const several = places.length > 1;
   const mayScroll = useTheme().largeType || several;
   const title = several
     ? t('map.marker.together', {number: places.length})
-    : (places[0]?.name ?? '');
+    : (first?.name ?? '');
   const closeButton = (
     <IconButton
       icon={X}
@@ -78,28 +82,39 @@ export function PlaceSheet({
         <ScrollView alwaysBounceVertical={false}>
           {/* Claims the touch, so that a drag here scrolls and is not taken for a swipe. */}
           <View
-            style={styles.content}
+            style={[styles.content, several && styles.last]}
             onStartShouldSetResponder={() => mayScroll}>
             {places.map(place => (
               <Fragment key={place.id}>
                 {several && <Divider />}
-                <PlaceSummary
-                  place={place}
-                  emergency={emergency}
-                  beside={!several && closeButton}
-                />
+                <PlaceSummary place={place} emergency={emergency} />
               </Fragment>
             ))}
           </View>
         </ScrollView>
+        {first && !several && (
+          <View style={[styles.content, styles.actions, styles.last]}>
+            <Button
+              label={t(`map.view.${first.type}`)}
+              style={styles.button}
+              onPress={() => navigation.navigate(ROUTES.Clinic, {id: first.id})}
+            />
+            {closeButton}
+          </View>
+        )}
       </View>
     </Modal>
   );
 }
 
-const useStyles = themedStyles(({colors}) => ({
+const useStyles = themedStyles(({colors, largeType}) => ({
   // A negative flex sizes to the content, and shrinks to fit.
-  modal: {flex: -1, maxHeight: '60%', margin: 0, marginTop: 'auto'},
+  modal: {
+    flex: -1,
+    maxHeight: largeType ? '70%' : '60%',
+    margin: 0,
+    marginTop: 'auto',
+  },
   sheet: {
     flexShrink: 1,
     borderTopLeftRadius: 18,
@@ -122,5 +137,8 @@ const useStyles = themedStyles(({colors}) => ({
     paddingHorizontal: GUTTER,
     paddingBottom: 8,
   },
-  content: {paddingHorizontal: GUTTER, paddingBottom: 12},
+  content: {paddingHorizontal: GUTTER},
+  actions: {flexDirection: 'row', alignItems: 'center', gap: 10, marginTop: 4},
+  button: {flex: 1},
+  last: {paddingBottom: 12},
 }));

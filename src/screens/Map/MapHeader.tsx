@@ -55,6 +55,12 @@ export function MapHeader({filters, onFilters, showsMap, onToggle}: Props) {
         />
       </View>
       <ChipStrip>
+        <Chip
+          role="checkbox"
+          label={t('search.filter.openNow')}
+          selected={openNow}
+          onPress={() => onFilters({type, openNow: !openNow || undefined})}
+        />
         {[undefined, ...FACILITY_TYPES].map(option => (
           <Chip
             key={option ?? 'all'}
@@ -64,12 +70,6 @@ export function MapHeader({filters, onFilters, showsMap, onToggle}: Props) {
             onPress={() => onFilters({type: option, openNow})}
           />
         ))}
-        <Chip
-          role="checkbox"
-          label={t('search.filter.openNow')}
-          selected={openNow}
-          onPress={() => onFilters({type, openNow: !openNow || undefined})}
-        />
       </ChipStrip>
     </>
   );

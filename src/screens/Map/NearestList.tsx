@@ -33,61 +33,67 @@ export function NearestList({filters, mapFailed}: Props) {
   const loadMore = () =>
     query.hasNextPage && query.fetchNextPage({cancelRefetch: false});
 
-  return (
-    <>
-      <View style={styles.heading}>
-        {mapFailed && (
-          <Banner icon={MapPinOff} message={t('map.unavailable')} />
-        )}
-        <AppText role="heading" variant="note" color="quiet">
-          {isPosition
-            ? t('map.nearestToYou')
-            : t('map.nearestToCentre', {region})}
-        </AppText>
-      </View>
-      {query.data ? (
-        <View style={styles.list}>
-          <FlashList
-            key={JSON.stringify(query.data.filters)}
-            data={query.data.hits}
-            CellRendererComponent={ListCell}
-            keyExtractor={({id}) => id}
-            renderItem={({item}) => (
-              <PlaceRow
-                facility={item}
-                queue={item.queue}
-                origin={{lat, lng}}
-              />
-            )}
-            ItemSeparatorComponent={Divider}
-            ListEmptyComponent={
-              <ListRow
-                icon={MapPinOff}
-                tone="quiet"
-                title={t('search.none')}
-                note={t('search.noneFiltered')}
-              />
-            }
-            ListFooterComponent={
-              query.error ? (
-                <FailureRow error={query.error} onRetry={query.refetch} />
-              ) : query.isFetchingNextPage ? (
-                <Spinner />
-              ) : null
-            }
-            onEndReached={loadMore}
-            contentContainerStyle={styles.rows}
-          />
-        </View>
-      ) : (
+  const heading = (
+    <View style={styles.heading}>
+      {mapFailed && <Banner icon={MapPinOff} message={t('map.unavailable')} />}
+      <AppText role="heading" variant="note" color="quiet">
+        {isPosition
+          ? t('map.nearestToYou')
+          : t('map.nearestToCentre', {region})}
+      </AppText>
+    </View>
+  );
+  if (!query.data) {
+    return (
+      <>
+        {heading}
         <PendingBody query={query} />
-      )}
-    </>
+      </>
+    );
+  }
+  return (
+    <View style={styles.list}>
+      <FlashList
+        key={JSON.stringify(query.data.filters)}
+        data={query.data.hits}
+        CellRendererComponent={ListCell}
+        keyExtractor={({id}) => id}
+        renderItem={({item}) => (
+          <PlaceRow facility={item} queue={item.queue} origin={{lat, lng}} />
+        )}
+        ListHeaderComponent={heading}
+        ListHeaderComponentStyle={styles.edgeToEdge}
+        ItemSeparatorComponent={Divider}
+        ListEmptyComponent={
+          <ListRow
+            icon={MapPinOff}
+            tone="quiet"
+            title={t('search.none')}
+            note={t('search.noneFiltered')}
+          />
+        }
+        ListFooterComponent={
+          query.error ? (
+            <FailureRow error={query.error} onRetry={query.refetch} />
+          ) : query.isFetchingNextPage ? (
+            <Spinner />
+          ) : null
+        }
+        onEndReached={loadMore}
+        contentContainerStyle={styles.rows}
+      />
+    </View>
   );
 }
 
 const useStyles = themedStyles(({colors}) => ({
-  heading: {gap: 8, paddingHorizontal: GUTTER, paddingVertical: 8},
+  heading: {
+    gap: 8,
+    paddingHorizontal: GUTTER,
+    paddingVertical: 8,
+    backgroundColor: colors.page,
+  },
+  edgeToEdge: {marginHorizontal: -GUTTER},
   list: {flex: 1, backgroundColor: colors.card},
   rows: {paddingHorizontal: GUTTER},
 }));
