@@ -26,6 +26,7 @@ const world = setUpWorld({
       name: '國立成功大學醫學院附設醫院',
       displayName: '成大醫院',
       nameEn: 'NCKU Hospital',
+      address: '臺南市東區長榮路二段89巷2弄7之5、9號1樓',
       phone: '+88662353535',
       hasEmergencyRoom: true,
       stepFree: true,
@@ -154,6 +155,8 @@ test('an unlisted hospital shows directory data only, with no invented times', a
   for (const text of [
     'Outpatients: Usually open this morning',
     'Emergency room',
+    'Outpatient hours',
+    'No. 7-5, Aly. 2, Ln. 89, Changrong Rd. Sec. 2',
     'Registration fee NT$150',
     'Step-free access',
     '國立成功大學醫學院附設醫院',
@@ -168,8 +171,9 @@ test('an unlisted hospital shows directory data only, with no invented times', a
       .evaluateAll(rows => rows.map(row => row.ariaLabel)),
   ).toEqual(['Morning: Mon, Thu', 'Afternoon: none', 'Evening: Sun']);
   await expect(phone.role('link', /^example\.org/)).toBeShown();
-  await expect(phone.text(/\d\d:\d\d|Queue|Now serving/)).toBeGone();
+  await expect(phone.text(/\d\d:\d\d|Queue|Now\sserving/)).toBeGone();
   await expect(phone.button('Book', {exact: true})).toBeGone();
+  await expect(phone.button('Call', {exact: true})).toBeShown();
 
   await phone.button('Copy the number').click();
   await expect(phone.text('Copied')).toBeShown();
@@ -178,7 +182,7 @@ test('an unlisted hospital shows directory data only, with no invented times', a
   );
   await phone.button('Share').click();
   expect(await phone.page.locator('dialog p').innerText()).toBe(
-    '成大醫院\nNCKU Hospital\n(06) 235-3535\n臺南市東區長榮路二段100號',
+    '成大醫院\nNCKU Hospital\n(06) 235-3535\n臺南市東區長榮路二段89巷2弄7之5、9號1樓',
   );
 });
 
@@ -192,4 +196,12 @@ test('a place that has closed down offers no number, and an unknown one says so'
   await expect(phone.text('This place was not found')).toBeShown();
   await phone.button('Find another place').click();
   await expect(phone.role('searchbox')).toBeShown();
+});
+
+test('a closing time after midnight names its day', async () => {
+  world.setClock('2027-01-11T23:30:00+08:00');
+  const phone = await world.open(pageOf(0));
+  await expect(phone.text('Open until 02:00 tomorrow')).toBeShown();
+  await world.pass(45 * MINUTE_MS);
+  await expect(phone.text('Open until 02:00', {exact: true})).toBeShown();
 });

@@ -10,7 +10,6 @@ export const clinic = {
     '離{{region}}中心 {{distance}}',
     '{{distance}} from the centre of {{region}}',
   ],
-  outpatients: ['門診：{{status}}', 'Outpatients: {{status}}'],
   ticker: {
     pause: ['暫停跑馬燈，顯示全文', 'Pause the news'],
     play: ['播放跑馬燈', 'Scroll the news'],
@@ -18,15 +17,18 @@ export const clinic = {
   news: ['最新消息', 'News'],
   queue: {
     title: ['看診進度', 'Queue'],
-    nowServing: ['目前號碼', 'Now serving'],
+    nowServing: ['目前號碼', 'Now\u00a0serving'],
     closed: ['目前未看診', 'Not seeing patients now'],
     updated: ['{{time}} 更新', 'Updated {{time}}'],
     stale: ['進度可能已過時', 'This may be outdated'],
     none: ['院所還沒有公布進度', 'None has been published yet'],
   },
   hours: {
-    title: ['門診時間', 'Opening hours'],
-    title_pharmacy: ['營業時間', 'Opening hours'],
+    title: {
+      clinic: ['門診時間', 'Opening hours'],
+      pharmacy: ['營業時間', 'Opening hours'],
+      hospital: ['門診時間', 'Outpatient hours'],
+    },
     morning: ['上午', 'Morning'],
     afternoon: ['下午', 'Afternoon'],
     evening: ['晚上', 'Evening'],

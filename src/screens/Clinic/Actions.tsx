@@ -68,6 +68,7 @@ export function FooterActions({facility}: Props) {
     );
   }
 
+  const hasMainAction = bookingEnabled || phone !== null;
   const reminder = {
     icon: BellPlus,
     label: t('clinic.addReminder'),
@@ -77,13 +78,17 @@ export function FooterActions({facility}: Props) {
   return (
     <Footer>
       <View style={styles.buttons}>
-        {largeType && (bookingEnabled || phone) ? (
+        {largeType && hasMainAction ? (
           <IconButton color="brand" ground="tint" {...reminder} />
         ) : (
-          <Button kind="tinted" style={styles.button} {...reminder} />
+          <Button
+            kind="tinted"
+            style={hasMainAction ? styles.second : styles.button}
+            {...reminder}
+          />
         )}
         {largeType && bookingEnabled && <CallButton facility={facility} />}
-        {largeType && !bookingEnabled && phone !== null && (
+        {!bookingEnabled && phone !== null && (
           <Button
             icon={Phone}
             label={t('facility.call')}
@@ -108,4 +113,6 @@ const styles = StyleSheet.create({
   icons: {flexDirection: 'row', marginRight: -10},
   buttons: {flexDirection: 'row', alignItems: 'center', gap: 10},
   button: {flex: 1},
+  // Half of the row, or more where its label would wrap.
+  second: {minWidth: '48.5%', maxWidth: '60%'},
 });

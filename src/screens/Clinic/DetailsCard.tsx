@@ -21,6 +21,7 @@ import type {KnownFacility} from '../../network/facilities/useFacilityPage';
 import {useFailureToast, useToast} from '../../shared/messages/toasts';
 import {useServices} from '../../shared/services';
 import {useTheme} from '../../styles/theme';
+import {doorInEnglish} from './doorInEnglish';
 import {useDistanceWords} from './useDistanceWords';
 
 export function DetailsCard({facility}: {facility: KnownFacility}) {
@@ -32,7 +33,10 @@ export function DetailsCard({facility}: {facility: KnownFacility}) {
   const phone = words.phone(facility);
   const where = useWhereWords()(facility, {region: true, street: true});
   const distance = useDistanceWords(facility);
-  const {name, displayName, address, closed} = facility;
+  const {name, displayName, address, street, closed} = facility;
+  const inEnglish = [doorInEnglish(address, street), where]
+    .filter(Boolean)
+    .join(', ');
   // Of a place that has closed down, only where it stood is still true.
   const {
     website,
@@ -55,7 +59,7 @@ export function DetailsCard({facility}: {facility: KnownFacility}) {
       <Detail
         icon={MapPin}
         // The Chinese stays, to show a driver or paste into a map.
-        text={words.english ? `${address}\n${where}` : address}
+        text={words.english ? `${address}\n${inEnglish}` : address}
         note={distance}
         action={copying(address, t('clinic.copyAddress'))}
       />

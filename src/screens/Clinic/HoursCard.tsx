@@ -23,11 +23,7 @@ export function HoursCard({facility}: {facility: KnownFacility}) {
     <Card style={styles.card}>
       <View style={styles.heading}>
         <AppText role="heading" variant="strong">
-          {t(
-            type === 'pharmacy'
-              ? 'clinic.hours.title_pharmacy'
-              : 'clinic.hours.title',
-          )}
+          {t(`clinic.hours.title.${type}`)}
         </AppText>
         {usual && date !== null && (
           <AppText variant="note" color="quiet">

@@ -10,7 +10,7 @@ import {useCalendarWords} from '../../language/useCalendarWords';
 import {dotted} from '../../language/usePlaceWords';
 import {failureOf} from '../../network/failure';
 import {useNow} from '../../shared/hooks/useNow';
-import {themedStyles} from '../../styles/theme';
+import {themedStyles, useTheme} from '../../styles/theme';
 
 interface Props {
   /** Undefined before the first reply. */
@@ -43,6 +43,7 @@ export function QueueCard({queue, error}: Props) {
 function Progress({queue}: {queue: QueueStatus}) {
   const {t} = useTranslation();
   const styles = useStyles();
+  const {largeType} = useTheme();
   const {dayAndClock} = useCalendarWords();
   const now = useNow();
   const stale = isQueueStale(queue, now);
@@ -54,6 +55,11 @@ function Progress({queue}: {queue: QueueStatus}) {
     updated.date === today ? updated.clock : dayAndClock(updated, today);
   const abroad = localTime(queue.updatedAt).clock !== updated.clock;
 
+  const number = queue.open && (
+    <AppText variant="display" color={live ? 'brand' : 'quiet'}>
+      {queue.nowServing}
+    </AppText>
+  );
   return (
     <Card accessible role="status" style={[styles.card, stale && styles.stale]}>
       <View style={styles.words}>
@@ -65,6 +71,7 @@ function Progress({queue}: {queue: QueueStatus}) {
               )
             : t('clinic.queue.closed')}
         </AppText>
+        {largeType && number}
         <View style={styles.updated}>
           <View style={[styles.dot, live && styles.liveDot]} />
           <AppText variant="note" color="quiet">
@@ -80,11 +87,7 @@ function Progress({queue}: {queue: QueueStatus}) {
           </AppText>
         )}
       </View>
-      {queue.open && (
-        <AppText variant="display" color={live ? 'brand' : 'quiet'}>
-          {queue.nowServing}
-        </AppText>
-      )}
+      {!largeType && number}
     </Card>
   );
 }

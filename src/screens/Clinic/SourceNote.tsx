@@ -16,11 +16,13 @@ export function SourceNote({
   if (!source || !updatedAt) {
     return null;
   }
+  const unbroken = (day: string) =>
+    format(day, 'date').replaceAll(' ', '\u00a0');
   // The day that we stored a record says nothing of its age, so it is worded as such.
   const date = sourceDate
-    ? format(sourceDate, 'date')
+    ? unbroken(sourceDate)
     : t('clinic.source.stored', {
-        date: format(taiwanTime(updatedAt).date, 'date'),
+        date: unbroken(taiwanTime(updatedAt).date),
       });
   return (
     <AppText variant="note" color="quiet" centred>
