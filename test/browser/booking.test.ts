@@ -24,12 +24,17 @@ const book = (account, slotId) =>
   account.backend.book({id: randomUUID(), slotId});
 
 test('acceptance 5: a booking for tomorrow is on Home, with a reminder offered 2 h before', async () => {
-  const clinic = await clinicWith(['08', '10:00']);
+  const clinic = await clinicWith(['07', '10:00'], ['08', '10:00']);
   const account = await world.signIn();
   const phone = await world.open(`/places/${clinic.id}`, {account});
 
   await phone.button(/^Book/).click();
   await phone.role('radio', '10:00 3 left').click();
+  await expect(phone.text('to cancel you must call')).toBeShown();
+  await phone.role('radio', 'Friday 8 January').click();
+  await expect(phone.button('Choose a time', {disabled: true})).toBeShown();
+  await phone.role('radio', '10:00 3 left').click();
+  await expect(phone.text('Cancel up to 1 hour before')).toBeShown();
   await phone.button('Confirm booking').dblclick();
   await expect(
     async () => (await account.backend.appointments()).length,
@@ -45,7 +50,7 @@ test('acceptance 5: a booking for tomorrow is on Home, with a reminder offered 2
   await phone.button('Back').click();
   await phone.button('Done').click();
   await expect(
-    phone.button(/Tomorrow 10:00 Confirmed.*Me · Morning session · Number 23/),
+    phone.button(/Tomorrow 10:00 Confirmed.*Me · Morning session · Number\s23/),
   ).toBeShown();
   expect(await account.backend.appointments()).toHaveLength(1);
 });
@@ -68,6 +73,12 @@ test('acceptance 6: a visit four days ahead is under Appointments and not on Hom
   await expect(phone.button('09:00 Taiwan time Cancelled')).toBeShown();
   await phone.button('Book again').click();
   await expect(phone.role('radio', '09:00 3 left')).toBeShown();
+
+  await phone.button('Back').click();
+  await phone.set({offline: true});
+  await phone.button('09:00 Taiwan time Cancelled').click();
+  await phone.button('Book', {exact: true}).click();
+  await expect(phone.button('Book by phone')).toBeShown();
 });
 
 test('acceptance 7: a slot taken meanwhile says "Slot just filled", and the list refreshes', async () => {

@@ -49,6 +49,6 @@ const useStyles = themedStyles(({colors, largeType}) => ({
         justifyContent: 'space-between',
         gap: 8,
       }
-    : {flex: 1, alignItems: 'center'},
+    : {flexGrow: 1, flexShrink: 1, alignItems: 'center'},
   value: {flexShrink: 0},
 }));

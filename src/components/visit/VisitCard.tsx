@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import {isCalledOff} from '../../../domain/booking/rules';
 import {queueProgress} from '../../../domain/booking/visits';
 import type {Appointment} from '../../../domain/contract/appointment';
@@ -11,6 +11,7 @@ import {useVisitTime} from '../../language/useVisitTime';
 import {useOpenFacility} from '../../network/facilities/useOpenFacility';
 import {useNow} from '../../shared/hooks/useNow';
 import type {Tone} from '../../styles/colors';
+import {themedStyles} from '../../styles/theme';
 import {AppText} from '../AppText';
 import {Card} from '../Card';
 import {CallButton} from '../facility/CallButton';
@@ -34,6 +35,7 @@ interface Props {
 
 export function VisitCard({visit, children}: Props) {
   const {t} = useTranslation();
+  const styles = useStyles();
   const visitTime = useVisitTime();
   const openFacility = useOpenFacility();
   const english = useLanguage() === 'en';
@@ -77,9 +79,13 @@ export function VisitCard({visit, children}: Props) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({largeType}) => ({
   card: {gap: 10, paddingVertical: 12},
-  top: {flexDirection: 'row', alignItems: 'center', gap: 6},
+  top: {
+    flexDirection: 'row',
+    alignItems: largeType ? 'flex-start' : 'center',
+    gap: 6,
+  },
   words: {flex: 1},
   line: {
     flexDirection: 'row',
@@ -87,4 +93,4 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: 8,
   },
-});
+}));

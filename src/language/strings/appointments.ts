@@ -9,7 +9,7 @@ export const appointments = {
   },
   noneHint: [
     '標示「可預約」的診所能線上掛號',
-    'Look for the "Book" tag to book online',
+    'Clinics tagged “Book” take bookings online.',
   ],
   find: ['找可預約的診所', 'Find a clinic to book'],
   guest: ['線上掛號，掌握進度', 'Book, and follow the queue'],
@@ -24,7 +24,7 @@ export const appointments = {
     cancelled: ['已取消', 'Cancelled'],
     done: ['已看診', 'Done'],
   },
-  ticket: ['{{number}} 號', 'Number {{number}}'],
+  ticket: ['{{number}}\u00a0號', 'Number\u00a0{{number}}'],
   queue: {
     ticket: ['你的號碼', 'Your number'],
     nowServing: ['目前號碼', 'Now serving'],
@@ -40,10 +40,12 @@ export const appointments = {
     'The clinic could not take this booking. Choose another time, or call them.',
   ],
   bookAgain: ['再次預約', 'Book again'],
-  cancel: ['取消預約', 'Cancel booking'],
+  cancel: ['取消預約', 'Cancel'],
+  cancelLabel: ['取消預約', 'Cancel booking'],
   cancelQuestion: ['要取消這次預約嗎？', 'Cancel this booking?'],
   cancelConfirm: ['確定取消', 'Yes, cancel it'],
   keep: ['保留預約', 'Keep it'],
   cancelled: ['預約已取消', 'Booking cancelled'],
+  callToCancelShort: ['打電話取消', 'Call to cancel'],
   callToCancel: ['如需取消，請撥 {{number}}', 'To cancel, call {{number}}'],
 } as const;

@@ -10,6 +10,11 @@ export const booking = {
     '院所確認後會給你號碼。最晚可於看診前 1 小時取消。',
     'You get a number once the clinic confirms. Cancel up to 1 hour before.',
   ],
+  finalTerms: [
+    '院所確認後會給你號碼。離看診不到 1 小時，取消請打電話。',
+    'You get a number once the clinic confirms. It is within 1 hour, so to cancel you must call.',
+  ],
+  byPhone: ['改打電話掛號', 'Book by phone'],
   confirm: ['確認預約', 'Confirm booking'],
   none: ['目前沒有可預約的時段', 'No times to book right now'],
   noneMessage: ['可以打電話問問現場掛號。', 'Call to ask about walking in.'],

@@ -17,7 +17,7 @@ export type KnownFacility = FacilitySummary &
   Partial<FacilityDetails & SearchHit>;
 
 /** What the row that was tapped left, else what a saved phone book has. */
-function useFacilityOnDevice(id: string) {
+export function useFacilityOnDevice(id: string) {
   const {storage} = useServices();
   return useQuery({
     queryKey: facilitySummaryKey(id),

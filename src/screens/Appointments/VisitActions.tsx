@@ -15,6 +15,7 @@ import {ROUTES} from '../../routes/names';
 import {useCall} from '../../shared/hooks/useCall';
 import {useNow} from '../../shared/hooks/useNow';
 import {useConfirm} from '../../shared/messages/questions';
+import {useTheme} from '../../styles/theme';
 
 export function VisitActions({visit}: {visit: Appointment}) {
   const {t} = useTranslation();
@@ -23,6 +24,7 @@ export function VisitActions({visit}: {visit: Appointment}) {
   const visitTime = useVisitTime();
   const confirm = useConfirm();
   const {callPlace} = useCall();
+  const {largeType} = useTheme();
   const now = useNow();
   const cancellation = useCancelAppointment();
   const {facility} = visit;
@@ -59,9 +61,13 @@ export function VisitActions({visit}: {visit: Appointment}) {
         {canCall(facility) && (
           <Button
             kind="tinted"
-            label={t('appointments.callToCancel', {
-              number: words.phone(facility),
-            })}
+            label={
+              largeType
+                ? t('appointments.callToCancelShort')
+                : t('appointments.callToCancel', {
+                    number: words.phone(facility),
+                  })
+            }
             onPress={() => callPlace(facility)}
           />
         )}
@@ -82,6 +88,7 @@ export function VisitActions({visit}: {visit: Appointment}) {
             <Button
               kind="danger"
               label={t('appointments.cancel')}
+              aria-label={t('appointments.cancelLabel')}
               busy={attempt?.isPending}
               onPress={cancel}
             />

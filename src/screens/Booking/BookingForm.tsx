@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {canCancel} from '../../../domain/booking/rules';
 import {hasPlace, type SlotDay} from '../../../domain/booking/slotDays';
 import type {Facility} from '../../../domain/contract/facility';
 import type {Member} from '../../../domain/contract/member';
@@ -18,6 +19,7 @@ import {useVisitTime} from '../../language/useVisitTime';
 import {useWhereWords} from '../../language/useWhereWords';
 import type {useBook} from '../../network/appointments/useBook';
 import {failureOf, NoReplyError} from '../../network/failure';
+import {useNow} from '../../shared/hooks/useNow';
 import {useOnline} from '../../shared/services';
 import {useTheme} from '../../styles/theme';
 import {DateStrip} from './DateStrip';
@@ -43,6 +45,7 @@ export function BookingForm({
   const {t} = useTranslation();
   const {largeType} = useTheme();
   const online = useOnline();
+  const now = useNow();
   const visitTime = useVisitTime();
   const nameOf = useMemberName();
   const where = useWhereWords()(facility, {region: true, street: true});
@@ -75,9 +78,10 @@ export function BookingForm({
       },
     );
 
+  const final = slot && !canCancel({status: 'pending', start: slot.start}, now);
   const terms = (
     <AppText variant="note" color="quiet">
-      {t('booking.terms')}
+      {t(final ? 'booking.finalTerms' : 'booking.terms')}
     </AppText>
   );
   return (
@@ -106,16 +110,16 @@ export function BookingForm({
         <SaveFailure
           error={online ? booking.error : new NoReplyError('offline')}
         />
-        <View>
-          <AppText variant="strong" maxScale={1.5}>
-            {slot
-              ? dotted(visitTime(slot.start), nameOf(patient))
-              : t('booking.choose')}
-          </AppText>
-          {!largeType && terms}
-        </View>
+        {slot && (
+          <View>
+            <AppText variant="strong" maxScale={1.5}>
+              {dotted(visitTime(slot.start), nameOf(patient))}
+            </AppText>
+            {!largeType && terms}
+          </View>
+        )}
         <Button
-          label={t('booking.confirm')}
+          label={t(slot ? 'booking.confirm' : 'booking.choose')}
           disabled={!slot}
           busy={booking.isPending}
           onPress={() => slot && confirm(slot.id)}

@@ -16,6 +16,7 @@ import {useMembers} from '../../network/members/useMembers';
 import type {ScreenProps} from '../../routes/names';
 import {useCall} from '../../shared/hooks/useCall';
 import {useNow} from '../../shared/hooks/useNow';
+import {BookingFailure} from './BookingFailure';
 import {BookingForm} from './BookingForm';
 import {BookingResult} from './BookingResult';
 
@@ -31,7 +32,16 @@ export function BookingScreen({route: {params}}: ScreenProps<'Booking'>) {
       return <BookingResult visit={booked} onChooseAgain={startOver} />;
     }
     if (!offer.data || !members.data) {
-      return <PendingBody query={offer.data ? members : offer} />;
+      const query = offer.data ? members : offer;
+      return query.error ? (
+        <BookingFailure
+          facilityId={params.facilityId}
+          error={query.error}
+          onRetry={() => Promise.all([offer.refetch(), members.refetch()])}
+        />
+      ) : (
+        <PendingBody query={query} />
+      );
     }
     const {facility, slots} = offer.data;
     const days = slotDays(slots, now);
