@@ -46,7 +46,7 @@ export const region = {
   change: ['{{region}}，切換縣市', '{{region}}, change region'],
   live: ['線上服務', 'Live'],
   liveMeaning: [
-    '每個縣市都能查院所。標示「線上服務」的另有看診進度與預約。',
+    '各縣市都能查院所，「線上服務」另有看診進度與預約。',
     'Live regions have queues and online booking. Every region has the full directory.',
   ],
   liveUnknown: [
