@@ -14,8 +14,8 @@ export const appointments = {
   find: ['找可預約的診所', 'Find a clinic to book'],
   guest: ['線上掛號，掌握進度', 'Book, and follow the queue'],
   guestMessage: [
-    '登入後，可以幫自己和家人預約，並查看還差幾號。',
-    'Sign in to book for yourself or your family, and see how many numbers are ahead of you.',
+    '登入後可幫全家預約，查看還差幾號。',
+    'Sign in to book for yourself or your family.',
   ],
   status: {
     pending: ['等待確認', 'Pending'],
