@@ -1,3 +1,4 @@
+import {QUEUE_POLL_MS} from '../../domain/queue';
 import {HOUR_MS} from '../../domain/taiwanTime';
 import {setUpWorld} from '../support/browser';
 import {daily} from '../support/fixtures';
@@ -85,6 +86,29 @@ test('acceptance 4: a ninth pin is refused, and Home shows eight in drag order',
   await expect(async () =>
     (await account.backend.favourites()).map(({facilityId}) => facilityId),
   ).toBecome([...order, 8].map(index => ids[index]));
+});
+
+test("a featured favourite's queue moves without the list being read again", async () => {
+  const [{id}] = world.facilities;
+  const account = await world.signIn();
+  await account.backend.addFavourite(id);
+  await account.backend.setPins([id]);
+  await world.staff.setQueue(id, {nowServing: 7, updatedAt: world.now()});
+  const phone = await world.open('/', {account});
+  const card = phone.role('list', 'Featured favourites');
+  await expect(card.getByText('Now serving 7')).toBeShown();
+
+  const paths = [];
+  phone.page.on('request', request =>
+    paths.push(new URL(request.url()).pathname),
+  );
+  await world.staff.setQueue(id, {nowServing: 8, updatedAt: world.now()});
+  await expect(async () => {
+    await world.pass(QUEUE_POLL_MS);
+    return card.getByText('Now serving 8').isVisible();
+  }).toBecome(true);
+  expect(paths).not.toContain('/api/favourites');
+  await world.db.query('DELETE FROM queue_status');
 });
 
 test('a refused change rolls back, and a closed favourite stays, marked closed', async () => {

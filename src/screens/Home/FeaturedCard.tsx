@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {View} from 'react-native';
 import type {Favourite} from '../../../domain/contract/favourite';
 import {liveNumber} from '../../../domain/queue';
@@ -9,19 +10,25 @@ import {OpenStatusText} from '../../components/facility/OpenStatusText';
 import {Touchable} from '../../components/Touchable';
 import {useLanguage} from '../../language/LanguageProvider';
 import {useOpenFacility} from '../../network/facilities/useOpenFacility';
+import {useQueue} from '../../network/facilities/useQueue';
 import {useNow} from '../../shared/hooks/useNow';
 import {themedStyles, TOUCH} from '../../styles/theme';
 
 const PADDING = 12;
 
 export function FeaturedCard({
-  favourite: {facility, queue},
+  favourite: {facility, queue: listed},
 }: {
   favourite: Favourite;
 }) {
   const styles = useStyles();
   const openFacility = useOpenFacility();
   const english = useLanguage() === 'en';
+  // Only the queue is polled: the list it came with can hold hundreds of places.
+  const {data: queue = listed} = useQueue(
+    facility.id,
+    useIsFocused() && listed !== null,
+  );
   const serving = liveNumber(queue, useNow()) !== null;
   return (
     <Card role="listitem" style={styles.card}>

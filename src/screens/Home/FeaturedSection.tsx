@@ -1,4 +1,4 @@
-import {useIsFocused, useNavigation} from '@react-navigation/native';
+import {useNavigation} from '@react-navigation/native';
 import Star from 'lucide-react-native/icons/star';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet} from 'react-native';
@@ -24,9 +24,7 @@ export function FeaturedSection() {
   const navigation = useNavigation();
   const openTab = useOpenTab();
   const refresh = useRefreshHome();
-  const {data, error, isLoading} = useFavourites({
-    followQueues: useIsFocused(),
-  });
+  const {data, error, isLoading} = useFavourites();
   const pinned = data?.filter(favourite => favourite.pinned) ?? [];
   const hasFavourites = Boolean(data?.length);
   const manage = () => navigation.navigate(ROUTES.Favourites);
