@@ -21,7 +21,7 @@ export function distanceKm(from: Position, to: Position): number {
   return 2 * EARTH_RADIUS_KM * Math.asin(Math.sqrt(Math.min(1, haversine)));
 }
 
-export const formatDistance = (km: number) => `${km.toFixed(1)} km`;
+export const formatDistance = (km: number) => `${km.toFixed(1)}\u00a0km`;
 
 /** "0.3 km", or null when either end is unknown. */
 export function distanceText(from: Position | null, place: MaybePlaced) {

@@ -6,7 +6,10 @@ const DAY = 24 * 60;
 const WEEK = 7 * DAY;
 
 /** Public data has no clock times. These only decide which session is current; never show them. */
-const ASSUMED_SESSION_MINUTES: Record<Session, {from: number; to: number}> = {
+export const ASSUMED_SESSION_MINUTES: Record<
+  Session,
+  {from: number; to: number}
+> = {
   morning: {from: 8 * 60, to: 12 * 60},
   afternoon: {from: 14 * 60, to: 18 * 60},
   evening: {from: 18 * 60, to: 21 * 60 + 30},

@@ -1,4 +1,6 @@
 import {searchFilters, type SearchHit} from './contract/search';
+import {isOpen, type Schedule} from './hours';
+import type {TaiwanTime} from './taiwanTime';
 
 /** Beyond this, an emergency room is likely to be the nearer help. */
 const NEAR_KM = 10;
@@ -9,3 +11,16 @@ export const isSearchable = (text: string) =>
 
 export const isAnyNear = (hits: Pick<SearchHit, 'distanceKm'>[]) =>
   hits.some(({distanceKm}) => distanceKm !== null && distanceKm <= NEAR_KM);
+
+/** The first `count` places. When all of those are shut, the last gives way to the first that is open. */
+export function nearestWithOneOpen<Place extends Schedule>(
+  places: Place[],
+  count: number,
+  now: TaiwanTime,
+) {
+  const nearest = places.slice(0, count);
+  const open = places.find(place => isOpen(place, now));
+  return open && !nearest.includes(open)
+    ? [...nearest.slice(0, -1), open]
+    : nearest;
+}

@@ -8,7 +8,7 @@ export interface TimeWords extends Synonyms {
   days?: number[];
   inDays?: number;
   session?: Session;
-  allNight?: true;
+  night?: 'neverShuts' | 'smallHours';
 }
 
 const WEEKDAYS = 'Sun Mon Tues Wednes Thurs Fri Satur'.split(' ');
@@ -39,8 +39,13 @@ export const TIME_WORDS: TimeWords[] = [
     session: 'evening',
   },
   {
-    zh: '24小時 二十四小時 半夜 深夜 凌晨',
-    en: '24 hour, 24 hours, 24-hour, 24hours, 24h, 24hr, 24hrs, 24/7, midnight, overnight, all night',
-    allNight: true,
+    zh: '24小時 二十四小時',
+    en: '24 hour, 24 hours, 24-hour, 24hours, 24h, 24hr, 24hrs, 24/7',
+    night: 'neverShuts',
+  },
+  {
+    zh: '半夜 深夜 凌晨',
+    en: 'midnight, overnight, all night',
+    night: 'smallHours',
   },
 ];

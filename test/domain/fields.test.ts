@@ -32,5 +32,7 @@ test('distance is the great circle, shown to one decimal', () => {
     111.195,
     2,
   );
-  expect(formatDistance(distanceKm(REGIONS.TPE, REGIONS.NWT))).toBe('10.4 km');
+  expect(formatDistance(distanceKm(REGIONS.TPE, REGIONS.NWT))).toBe(
+    '10.4\u00a0km',
+  );
 });

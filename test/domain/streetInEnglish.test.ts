@@ -1,3 +1,4 @@
+import {doorInEnglish} from '../../domain/readings/doorInEnglish';
 import {streetInEnglish} from '../../domain/readings/streetInEnglish';
 
 test.each([
@@ -15,4 +16,19 @@ test.each([
   ['?菜埔', '?菜埔'],
 ])('%s is written %s', (street, english) => {
   expect(streetInEnglish(street).replace(/\s/g, ' ')).toBe(english);
+});
+
+test.each([
+  ['100號', 'No. 100'],
+  ['89巷7之5號2樓', 'No. 7-5, Ln. 89'],
+  ['287巷1弄3號', 'No. 3, Aly. 1, Ln. 287'],
+  ['12號之1', undefined],
+  ['福德巷3號', undefined],
+])('the door %s is written %s', (door, english) => {
+  expect(
+    doorInEnglish(`臺南市東區長榮路二段${door}`, '長榮路二段')?.replace(
+      /\s/g,
+      ' ',
+    ),
+  ).toBe(english);
 });

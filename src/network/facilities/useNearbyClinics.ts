@@ -3,13 +3,12 @@ import {useQuery, useQueryClient} from '@tanstack/react-query';
 import {useEffect, useRef} from 'react';
 import {QUEUE_POLL_MS} from '../../../domain/queue';
 import {REGIONS} from '../../../domain/regions';
-import {isAnyNear} from '../../../domain/searchRules';
+import {isAnyNear, nearestWithOneOpen} from '../../../domain/searchRules';
 import {taiwanTime} from '../../../domain/taiwanTime';
 import {useOrigin} from '../../shared/hooks/useWhereabouts';
 import {useRegion} from '../../shared/redux/hooks';
 import {useSession} from '../../shared/session/useSession';
 import {NEARBY, SAVED_ON_DEVICE} from '../queryClient';
-import {nearestWithOneOpen} from './nearestWithOneOpen';
 
 export const NEARBY_COUNT = 5;
 

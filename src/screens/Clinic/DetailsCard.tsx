@@ -9,6 +9,7 @@ import Receipt from 'lucide-react-native/icons/receipt';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {canCall} from '../../../domain/phone/canCall';
+import {doorInEnglish} from '../../../domain/readings/doorInEnglish';
 import {fold} from '../../../domain/readings/fold';
 import {websiteHost} from '../../../domain/websiteHost';
 import {AppText} from '../../components/AppText';
@@ -21,7 +22,6 @@ import type {KnownFacility} from '../../network/facilities/useFacilityPage';
 import {useFailureToast, useToast} from '../../shared/messages/toasts';
 import {useServices} from '../../shared/services';
 import {useTheme} from '../../styles/theme';
-import {doorInEnglish} from './doorInEnglish';
 import {useDistanceWords} from './useDistanceWords';
 
 export function DetailsCard({facility}: {facility: KnownFacility}) {

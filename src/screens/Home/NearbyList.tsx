@@ -6,6 +6,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {distanceText} from '../../../domain/distance';
 import {isOpen} from '../../../domain/hours';
+import {nearestWithOneOpen} from '../../../domain/searchRules';
 import {taiwanTime} from '../../../domain/taiwanTime';
 import {AmbulanceRow} from '../../components/AmbulanceRow';
 import {TextButton} from '../../components/Button';
@@ -16,7 +17,6 @@ import {ListRow} from '../../components/ListRow';
 import {FailureRow} from '../../components/states/Failure';
 import {SkeletonRows} from '../../components/states/Loading';
 import {dotted, usePlaceWords} from '../../language/usePlaceWords';
-import {nearestWithOneOpen} from '../../network/facilities/nearestWithOneOpen';
 import {
   NEARBY_COUNT,
   type useNearbyClinics,

@@ -7,6 +7,7 @@ import {useTranslation} from 'react-i18next';
 import {Keyboard, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import type {SearchHit} from '../../../domain/contract/search';
+import {urgencyOf} from '../../../domain/search/urgency';
 import {Button} from '../../components/Button';
 import {CARD_PADDING, Divider, RowsCard} from '../../components/Card';
 import {ListCell} from '../../components/ListCell';
@@ -24,7 +25,6 @@ import {GUTTER, RADIUS, themedStyles} from '../../styles/theme';
 import type {Choices} from './FilterChips';
 import {NoResults} from './NoResults';
 import {ResultRow} from './ResultRow';
-import {urgencyOf} from './urgency';
 import {UrgentHelp} from './UrgentHelp';
 import type {SearchOrigin} from './useSearchOrigin';
 

@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import type {SearchFilters, SearchHit} from '../../../domain/contract/search';
 import {positionOf} from '../../../domain/distance';
+import {urgencyOf} from '../../../domain/search/urgency';
 import {FacilityMap} from '../../components/map/FacilityMap';
 import {Body} from '../../components/Screen';
 import {Spinner} from '../../components/states/Loading';
@@ -13,7 +14,6 @@ import type {Choices} from './FilterChips';
 import {ResultList} from './ResultList';
 import {ResultsBar, type ResultView} from './ResultsBar';
 import {SearchFailure} from './SearchFailure';
-import {urgencyOf} from './urgency';
 import {AmbulanceCard} from './UrgentHelp';
 import {useSearchOrigin} from './useSearchOrigin';
 

@@ -2,6 +2,7 @@ import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import Moon from 'lucide-react-native/icons/moon';
 import {useTranslation} from 'react-i18next';
 import {isPublicHoliday} from '../../../domain/holidays';
+import {urgencyOf} from '../../../domain/search/urgency';
 import {isAnyNear} from '../../../domain/searchRules';
 import {taiwanTime} from '../../../domain/taiwanTime';
 import {AmbulanceRow} from '../../components/AmbulanceRow';
@@ -21,7 +22,6 @@ import {useNow} from '../../shared/hooks/useNow';
 import type {Choices} from './FilterChips';
 import {isAskedFor} from './isAskedFor';
 import {ResultRow} from './ResultRow';
-import {urgencyOf} from './urgency';
 import type {SearchOrigin} from './useSearchOrigin';
 
 const EMERGENCY_ROOMS = 3;

@@ -2,7 +2,9 @@ import {sessionBit} from '../../../domain/hours';
 import {openPhoneBook} from '../../../domain/phoneBook/openPhoneBook';
 import {packPhoneBook} from '../../../domain/phoneBook/packPhoneBook';
 import {createSearchIndex} from '../../../domain/search/searchIndex';
-import {daily} from '../../support/fixtures';
+import {urgencyOf} from '../../../domain/search/urgency';
+import {taiwanInstant} from '../../../domain/taiwanTime';
+import {aFacility, daily} from '../../support/fixtures';
 import {PLACES} from './places';
 import {finderOf, NOW} from './town';
 
@@ -53,6 +55,48 @@ describe('words for days and hours, on a Tuesday morning', () => {
     );
   });
 });
+
+test.each([
+  ['20:00', '今晚', 'early late overnight usual'],
+  ['21:15', '今晚', 'late overnight usual'],
+  ['22:00', '今天', 'late overnight'],
+  ['23:30', 'tonight', 'overnight'],
+  ['20:00', '今天早上', ''],
+  ['23:30', '星期二晚上', 'early late overnight usual'],
+  ['21:00', '半夜', 'overnight'],
+  ['03:00', '半夜', 'overnight'],
+  ['21:00', '24小時', ''],
+])('at %s on a Tuesday, %s finds "%s"', (clock, q, ids) => {
+  const index = createSearchIndex(
+    [
+      {id: 'early', hours: daily('09:00', '21:00')},
+      {id: 'late', hours: daily('18:00', '23:00')},
+      {id: 'overnight', hours: daily('18:00', '08:00')},
+      {
+        id: 'usual',
+        usualWeek: sessionBit(2, 'morning') | sessionBit(2, 'evening'),
+      },
+    ].map(place => aFacility(place)),
+  );
+  const found = index.matching({q}, taiwanInstant('2027-03-02', clock));
+  expect(
+    found
+      .map(({id}) => id)
+      .sort()
+      .join(' '),
+  ).toBe(ids);
+});
+
+test.each([
+  ['胸痛', 'emergency'],
+  ['小兒科 有開', 'now'],
+  ['今晚 小兒科', 'today'],
+  ['半夜 藥局', 'today'],
+  ['星期日有開的診所', null],
+  ['小兒科', null],
+])('the urgency of %s is %s', (q, urgency) =>
+  expect(urgencyOf({q})).toBe(urgency),
+);
 
 describe('emergency rooms', () => {
   const ROOM = {type: 'hospital', hasEmergencyRoom: true};

@@ -1,7 +1,7 @@
-import type {SearchFilters, SearchHit} from '../../../domain/contract/search';
-import {patternOf} from '../../../domain/search/tidy';
-import {readWhen} from '../../../domain/search/when';
-import {EMERGENCY_WORDS} from '../../../domain/vocabulary/searchWords';
+import type {SearchFilters, SearchHit} from '../contract/search';
+import {EMERGENCY_WORDS} from '../vocabulary/searchWords';
+import {patternOf} from './tidy';
+import {readWhen} from './when';
 
 const emergencyWords = patternOf([EMERGENCY_WORDS]);
 
@@ -20,7 +20,7 @@ export function urgencyOf(
     return 'now';
   }
   const {when} = readWhen(q);
-  if (when.some(({inDays, allNight}) => inDays === 0 || allNight)) {
+  if (when.some(({inDays, night}) => inDays === 0 || night)) {
     return 'today';
   }
   const another = when.some(word => word.days ?? word.inDays ?? word.session);
