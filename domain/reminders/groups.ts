@@ -1,5 +1,5 @@
 import type {Reminder} from '../contract/reminder';
-import {lastTime, nextRing} from './times';
+import {timesAround} from './times';
 
 /** What one phone has shown, in epoch milliseconds. */
 export interface Seen {
@@ -16,19 +16,18 @@ export interface Listed {
 }
 
 /** Only the latest due time counts, however many went by. */
-function missedTime(reminder: Reminder, seen: Seen, now: Date) {
-  const time = reminder.active ? lastTime(reminder, now) : null;
+function listed(reminder: Reminder, seen: Seen, now: Date): Listed {
+  if (!reminder.active) {
+    return {reminder, missed: null, next: null};
+  }
+  const {last, next} = timesAround(reminder, now);
   const seenUpTo = Math.max(seen.since, seen.times[reminder.id] ?? 0);
-  return time && time.getTime() > seenUpTo ? time : null;
+  return {reminder, missed: Number(last) > seenUpTo ? last : null, next};
 }
 
 /** Each reminder is in one group. A one-off that has been seen joins those that are off. */
 export function groupReminders(reminders: Reminder[], seen: Seen, now: Date) {
-  const all = reminders.map((reminder): Listed => ({
-    reminder,
-    missed: missedTime(reminder, seen, now),
-    next: nextRing(reminder, now),
-  }));
+  const all = reminders.map(reminder => listed(reminder, seen, now));
   return {
     missed: all
       .filter(({missed}) => missed)

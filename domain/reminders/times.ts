@@ -23,16 +23,19 @@ export function anchorOf({fireAt, repeatDays, wallClock}: Timing): WallTime {
     : localTime(fireAt);
 }
 
-function timesAround(timing: Timing, now: Date) {
+/** The latest time that has come and the next, as `lastTime` and `nextTime` give them. */
+export function timesAround(timing: Timing, now: Date) {
   const {fireAt, repeatDays} = timing;
   if (repeatDays === 0) {
     const time = new Date(fireAt);
     return time > now ? {last: null, next: time} : {last: time, next: null};
   }
   const {date, clock} = anchorOf(timing);
+  const firstDay = parseISO(date);
+  const [hours = 0, minutes = 0] = clock.split(':').map(Number);
   const timeOf = (turn: number) =>
-    instantOf({date: dateAfter(date, turn * repeatDays), clock});
-  const days = differenceInCalendarDays(now, parseISO(date));
+    new Date(addDays(firstDay, turn * repeatDays).setHours(hours, minutes));
+  const days = differenceInCalendarDays(now, firstDay);
   const turn = Math.max(0, Math.floor(days / repeatDays));
   const time = timeOf(turn);
   return time > now
