@@ -34,7 +34,7 @@ export function ReminderForm(props: {start: Fields; saved?: Reminder}) {
   const confirm = useConfirm();
   // A visit's reminder takes the visit's id, so that two phones cannot make two.
   const [id] = useState(() => saved?.id ?? start.appointmentId ?? uuid.v4());
-  const saving = useSaveReminder(id);
+  const saving = useSaveReminder();
   const deleting = useDeleteReminder();
 
   const {when: initialWhen, ...initialWords} = start;
@@ -71,7 +71,8 @@ export function ReminderForm(props: {start: Fields; saved?: Reminder}) {
     const now = new Date();
     setTriedAt(now);
     if (!isFaulty(now)) {
-      saving.mutate(draftOf({...words, when}, kept, now), {onSuccess: leave});
+      const draft = draftOf({...words, when}, kept, now);
+      saving.mutate({id, draft}, {onSuccess: leave});
     }
   };
 

@@ -1,10 +1,13 @@
+import {FlashList} from '@shopify/flash-list';
 import Bell from 'lucide-react-native/icons/bell';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {SectionList, View} from 'react-native';
+import {View} from 'react-native';
 import type {Reminder} from '../../../domain/contract/reminder';
+import type {Listed} from '../../../domain/reminders/groups';
 import {AppText} from '../../components/AppText';
 import {CARD_PADDING, Divider} from '../../components/Card';
+import {ListCell} from '../../components/ListCell';
 import {NoticeCard} from '../../components/NoticeCard';
 import {Body} from '../../components/Screen';
 import {SavedDataBanner} from '../../components/states/Failure';
@@ -13,8 +16,14 @@ import {GUTTER, RADIUS, themedStyles} from '../../styles/theme';
 import {PermissionBanner} from './PermissionBanner';
 import {ReminderRow} from './ReminderRow';
 import {useGroups} from './useGroups';
+import {useSwitches} from './useSwitches';
 
 const GROUPS = ['missed', 'upcoming', 'off'] as const;
+
+/** A group's heading, or one of its reminders. */
+type Line = (typeof GROUPS)[number] | Listed;
+
+const isRow = (line?: Line) => typeof line === 'object';
 
 interface Props {
   reminders: Reminder[];
@@ -28,6 +37,10 @@ export function ReminderList({reminders, error, refetch, foot}: Props) {
   const styles = useStyles();
   const pull = usePullToRefresh(refetch);
   const groups = useGroups(reminders);
+  const switches = useSwitches();
+  const lines = GROUPS.flatMap((group): Line[] =>
+    groups[group].length > 0 ? [group, ...groups[group]] : [],
+  );
   const savedDataBanner = <SavedDataBanner error={error} onRetry={refetch} />;
 
   if (reminders.length === 0) {
@@ -44,15 +57,14 @@ export function ReminderList({reminders, error, refetch, foot}: Props) {
     );
   }
   return (
-    <SectionList
+    <FlashList
       {...pull}
-      sections={GROUPS.map(key => ({key, data: groups[key]})).filter(
-        ({data}) => data.length > 0,
-      )}
-      keyExtractor={({reminder}) => reminder.id}
-      initialNumToRender={16}
-      windowSize={5}
-      stickySectionHeadersEnabled={false}
+      data={lines}
+      CellRendererComponent={ListCell}
+      keyExtractor={line => (isRow(line) ? line.reminder.id : line)}
+      getItemType={line => (isRow(line) ? 'row' : 'heading')}
+      drawDistance={160}
+      maintainVisibleContentPosition={{disabled: true}}
       contentContainerStyle={styles.list}
       ListHeaderComponentStyle={styles.banners}
       ListHeaderComponent={
@@ -63,22 +75,27 @@ export function ReminderList({reminders, error, refetch, foot}: Props) {
       }
       ListFooterComponentStyle={styles.foot}
       ListFooterComponent={foot}
-      renderSectionHeader={({section}) => (
-        <AppText role="heading" variant="title" style={styles.heading}>
-          {t(`reminders.group.${section.key}`)}
-        </AppText>
-      )}
-      renderItem={({item, index, section}) => (
-        <View
-          style={[
-            styles.row,
-            index === 0 && styles.first,
-            index === section.data.length - 1 && styles.last,
-          ]}>
-          {index > 0 && <Divider />}
-          <ReminderRow {...item} />
-        </View>
-      )}
+      renderItem={({item, index}) =>
+        isRow(item) ? (
+          <View
+            style={[
+              styles.row,
+              !isRow(lines[index - 1]) && styles.first,
+              !isRow(lines[index + 1]) && styles.last,
+            ]}>
+            {isRow(lines[index - 1]) && <Divider />}
+            <ReminderRow
+              {...item}
+              on={switches.saving[item.reminder.id] ?? item.next !== null}
+              onTurn={on => switches.turn(item.reminder, on)}
+            />
+          </View>
+        ) : (
+          <AppText role="heading" variant="title" style={styles.heading}>
+            {t(`reminders.group.${item}`)}
+          </AppText>
+        )
+      }
     />
   );
 }
