@@ -13,6 +13,9 @@ import {GUTTER} from '../../styles/theme';
 import {FavouriteRow} from './FavouriteRow';
 import {PinnedList} from './PinnedList';
 
+/** The pins are the first item. Below a header, however tall, the list would draw a whole screen of rows. */
+const TOP = 'top';
+
 interface Props {
   favourites: Favourite[];
   error: unknown;
@@ -26,41 +29,48 @@ export function FavouriteList({favourites, error, refetch}: Props) {
   const pinned = favourites.filter(favourite => favourite.pinned);
   const others = favourites.filter(favourite => !favourite.pinned);
 
+  const top = (
+    <View style={styles.top}>
+      <SavedDataBanner error={error} onRetry={refetch} />
+      <Section
+        title={t('favourites.pinned')}
+        note={`${pinned.length} / ${MAX_PINS}`}>
+        {pinned.length !== 1 && (
+          <AppText variant="note" color="quiet" style={styles.hint}>
+            {t(
+              pinned.length === 0
+                ? 'favourites.pinnedHint'
+                : 'favourites.dragHint',
+            )}
+          </AppText>
+        )}
+        <PinnedList pinned={pinned} />
+      </Section>
+      {others.length > 0 && <Section title={t('favourites.others')} />}
+    </View>
+  );
+
   return (
     <FlashList
       {...pull}
-      data={others}
+      data={[TOP, ...others] as const}
       CellRendererComponent={ListCell}
-      keyExtractor={({facilityId}) => facilityId}
+      keyExtractor={item => (item === TOP ? TOP : item.facilityId)}
+      getItemType={item => (item === TOP ? TOP : 'row')}
+      drawDistance={160}
       maintainVisibleContentPosition={{disabled: true}}
       contentContainerStyle={{
         padding: GUTTER,
         paddingBottom: insets.bottom + GUTTER,
       }}
-      renderItem={({item}) => (
-        <RowsCard style={styles.other}>
-          <FavouriteRow favourite={item} />
-        </RowsCard>
-      )}
-      ListHeaderComponent={
-        <View style={styles.top}>
-          <SavedDataBanner error={error} onRetry={refetch} />
-          <Section
-            title={t('favourites.pinned')}
-            note={`${pinned.length} / ${MAX_PINS}`}>
-            {pinned.length !== 1 && (
-              <AppText variant="note" color="quiet" style={styles.hint}>
-                {t(
-                  pinned.length === 0
-                    ? 'favourites.pinnedHint'
-                    : 'favourites.dragHint',
-                )}
-              </AppText>
-            )}
-            <PinnedList pinned={pinned} />
-          </Section>
-          {others.length > 0 && <Section title={t('favourites.others')} />}
-        </View>
+      renderItem={({item}) =>
+        item === TOP ? (
+          top
+        ) : (
+          <RowsCard style={styles.other}>
+            <FavouriteRow favourite={item} />
+          </RowsCard>
+        )
       }
     />
   );
