@@ -220,7 +220,7 @@ test('bookings confirmed while the app was closed are each offered once, and a r
   );
   await alarmsBecome('Pills');
   await press('Me');
-  await screen.findByText('1 on');
+  await screen.findByText('1 turned on');
 });
 
 test('an offer that was dismissed, or whose reminder was deleted, does not come back', async () => {

@@ -31,18 +31,18 @@ export const account = {
     title: ['資料來源', 'Data credits'],
     directory: ['院所與看診時段', 'Places and opening sessions'],
     directoryNote: [
-      '衛生福利部中央健康保險署（政府資料開放授權條款）；江明宗整理保存（CC BY）',
-      'National Health Insurance Administration (Open Government Data License); archived by Finjon Kiang (CC BY)',
+      '衛生福利部中央健康保險署（政府資料開放授權條款）；江明宗整理保存（CC\u00a0BY）',
+      'National Health Insurance Administration (Open Government Data License); archived by Finjon Kiang (CC\u00a0BY)',
     ],
     map: ['地圖', 'Map'],
     mapNote: [
-      '© OpenStreetMap contributors（ODbL）、© OpenMapTiles、內政部國土測繪中心、交通部 TDX',
-      '© OpenStreetMap contributors (ODbL), © OpenMapTiles, National Land Surveying and Mapping Center, Ministry of Transportation TDX',
+      '©\u00a0OpenStreetMap contributors（ODbL）、©\u00a0OpenMapTiles、內政部國土測繪中心、交通部 TDX',
+      '©\u00a0OpenStreetMap contributors (ODbL), ©\u00a0OpenMapTiles, National Land Surveying and Mapping Center, Ministry of Transportation TDX',
     ],
     icons: ['圖示', 'Icons'],
     iconsNote: [
-      'Lucide（ISC）、Font Awesome（CC BY 4.0）',
-      'Lucide (ISC), Font Awesome (CC BY 4.0)',
+      'Lucide（ISC）、Font Awesome（CC\u00a0BY\u00a04.0）',
+      'Lucide (ISC), Font Awesome (CC\u00a0BY\u00a04.0)',
     ],
   },
   signOut: {

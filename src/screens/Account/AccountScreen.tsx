@@ -76,17 +76,6 @@ export function AccountScreen() {
               ))}
             </RowsCard>
           </Section>
-          <Section title={t('account.credits.title')}>
-            <RowsCard>
-              {CREDITS.map(work => (
-                <ListRow
-                  key={work}
-                  title={t(`account.credits.${work}`)}
-                  note={t(`account.credits.${work}Note`)}
-                />
-              ))}
-            </RowsCard>
-          </Section>
           {signOut && (
             <Card>
               <SaveFailure error={deletion.error} />
@@ -108,6 +97,17 @@ export function AccountScreen() {
               )}
             </Card>
           )}
+          <Section title={t('account.credits.title')}>
+            <RowsCard>
+              {CREDITS.map(work => (
+                <ListRow
+                  key={work}
+                  title={t(`account.credits.${work}`)}
+                  note={t(`account.credits.${work}Note`)}
+                />
+              ))}
+            </RowsCard>
+          </Section>
         </Body>
       )}
     </Screen>

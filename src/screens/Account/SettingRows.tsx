@@ -36,19 +36,19 @@ export function SettingRows() {
         <ListRow
           icon={MapPin}
           title={t('account.region')}
-          value={words.region(region)}
+          note={words.region(region)}
           onPress={() => navigation.navigate(ROUTES.RegionPicker)}
         />
         <ListRow
           icon={Languages}
           title={t('account.language')}
-          value={languages.find(({value}) => value === language)?.label}
+          note={languages.find(({value}) => value === language)?.label}
           onPress={() => setChoosing(true)}
         />
         <ListRow
           icon={Bell}
           title={t('account.notifications')}
-          value={status && t(`account.permission.${status}`)}
+          note={status && t(`account.permission.${status}`)}
           onPress={turnOn}
         />
       </RowsCard>

@@ -15,14 +15,15 @@ import {useWaterToday} from '../../network/water/useWaterToday';
 import {ROUTES} from '../../routes/names';
 import {useNow} from '../../shared/hooks/useNow';
 
-/** A row has its figure once that is known. Its own screen tells of any failure. */
+/** A row says what it is for until it has a figure. Its own screen tells of any failure. */
 export function PersonalRows() {
   const {t} = useTranslation();
   const {navigate} = useNavigation();
-  const favourites = useFavourites().data;
-  const reminders = useReminders().data;
+  const favourites = useFavourites().data ?? [];
+  const reminders = useReminders().data ?? [];
   const now = useNow();
-  const members = useMembers().data;
+  const on = reminders.filter(reminder => nextRing(reminder, now)).length;
+  const others = (useMembers().data ?? []).filter(({isSelf}) => !isSelf).length;
   const water = useWaterToday().data;
 
   return (
@@ -31,12 +32,13 @@ export function PersonalRows() {
         icon={Star}
         tone="amber"
         title={t('me.favourites')}
-        value={
-          favourites &&
-          t('me.favouritesFigure', {
-            total: favourites.length,
-            pinned: pinnedIds(favourites).length,
-          })
+        note={
+          favourites.length > 0
+            ? t('me.favouritesFigure', {
+                total: favourites.length,
+                pinned: pinnedIds(favourites).length,
+              })
+            : t('signIn.benefit.favourites')
         }
         onPress={() => navigate(ROUTES.Favourites)}
       />
@@ -44,24 +46,25 @@ export function PersonalRows() {
         icon={Bell}
         tone="blue"
         title={t('me.reminders')}
-        value={
-          reminders &&
-          t('me.remindersFigure', {
-            on: reminders.filter(reminder => nextRing(reminder, now)).length,
-          })
+        note={
+          on > 0 ? t('me.remindersFigure', {on}) : t('signIn.benefit.reminders')
         }
         onPress={() => navigate(ROUTES.Reminders)}
       />
       <ListRow
         icon={Droplet}
         title={t('me.diary')}
-        value={water && t('me.diaryFigure', {ml: water.totalMl})}
+        note={
+          water
+            ? t('me.diaryFigure', {ml: water.totalMl})
+            : t('signIn.benefit.water')
+        }
         onPress={() => navigate(ROUTES.Diary)}
       />
       <ListRow
         icon={Users}
         title={t('me.family')}
-        value={members && t('me.familyFigure', {others: members.length - 1})}
+        note={others > 0 ? t('me.familyFigure', {others}) : t('me.familyNote')}
         onPress={() => navigate(ROUTES.Family)}
       />
     </RowsCard>

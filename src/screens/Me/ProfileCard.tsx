@@ -6,21 +6,24 @@ import {Card} from '../../components/Card';
 import {dotted, usePlaceWords} from '../../language/usePlaceWords';
 import {PROVIDER_NAMES, providerOf} from '../../network/account/providerOf';
 import {useRegion} from '../../shared/redux/hooks';
-import {themedStyles} from '../../styles/theme';
+import {themedStyles, useTheme} from '../../styles/theme';
 
 export function ProfileCard({profile}: {profile: Profile}) {
   const {t} = useTranslation();
+  const {largeType} = useTheme();
   const styles = useStyles();
   const region = usePlaceWords().shortRegion(useRegion());
   const provider = providerOf(profile);
   const name = profile.displayName || t('me.unnamed');
   return (
     <Card style={styles.card}>
-      <View aria-hidden style={styles.avatar}>
-        <AppText variant="figure" color="onBrand" maxScale={1}>
-          {[...name][0]}
-        </AppText>
-      </View>
+      {!largeType && (
+        <View aria-hidden style={styles.avatar}>
+          <AppText variant="figure" color="onBrand" maxScale={1}>
+            {[...name][0]}
+          </AppText>
+        </View>
+      )}
       <View style={styles.words}>
         <AppText variant="title">{name}</AppText>
         <AppText variant="note" color="quiet">
