@@ -43,6 +43,19 @@ test("a guest's star is carried out after sign-in, and the next person sees none
   await expect(phone.text('No featured favourites')).toBeShown();
 });
 
+test('at 200% type on a small phone, Sign-in opens on a way in and a way out', async () => {
+  const phone = await world.open('/me', {
+    width: 320,
+    height: 592,
+    fontScale: 2,
+  });
+  await phone.button('Family Book for a parent or child').click();
+  const {y, height} = await phone.button('Continue with LINE').boundingBox();
+  expect(y + height).toBeLessThan(592);
+  await phone.button('Close').click();
+  await expect(phone.role('heading', 'Make it yours')).toBeShown();
+});
+
 test('a report outlives sign-in, a failure and an expired session', async () => {
   const phone = await world.open(
     `/feedback?facilityName=${encodeURIComponent('向陽<b>診所')}`,

@@ -1,31 +1,25 @@
-import Bell from 'lucide-react-native/icons/bell';
-import CalendarCheck from 'lucide-react-native/icons/calendar-check';
-import Droplet from 'lucide-react-native/icons/droplet';
 import KeyRound from 'lucide-react-native/icons/key-round';
-import Star from 'lucide-react-native/icons/star';
+import X from 'lucide-react-native/icons/x';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {PROVIDERS} from '../../../domain/contract/account';
 import {AppText} from '../../components/AppText';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
-import {RowsCard} from '../../components/Card';
-import {Icon} from '../../components/Icon';
+import {IconButton} from '../../components/IconButton';
 import {Logo} from '../../components/Logo';
 import {Body, Screen} from '../../components/Screen';
 import {SaveFailure} from '../../components/states/Failure';
 import {useServices} from '../../shared/services';
 import {useSession} from '../../shared/session/useSession';
+import {useTheme} from '../../styles/theme';
+import {Benefits} from './Benefits';
 import {ProviderButton} from './ProviderButton';
 import {useSignInFlow} from './useSignInFlow';
 
-const BENEFITS = [
-  ['favourites', Star],
-  ['booking', CalendarCheck],
-  ['reminders', Bell],
-  ['water', Droplet],
-] as const;
+/** What the whole screen takes at ordinary type. */
+const FULL_HEIGHT = 700;
 
 export function SignInScreen() {
   const {t} = useTranslation();
@@ -34,6 +28,10 @@ export function SignInScreen() {
   const {expired} = useSession();
   const {signIn, stayGuest} = useSignInFlow();
   const providers = PROVIDERS.filter(provider => identityProviders[provider]);
+  const {largeType} = useTheme();
+  const {height} = useWindowDimensions();
+  // The benefits must not push the buttons out of sight.
+  const cramped = largeType || height < FULL_HEIGHT;
 
   return (
     <Screen>
@@ -42,22 +40,15 @@ export function SignInScreen() {
         style={{marginTop: insets.top}}
         contentContainerStyle={styles.body}>
         <View style={styles.brand}>
-          <Logo size={84} />
+          <Logo size={cramped ? 56 : 84} />
           <AppText role="heading" variant="figure">
             {t('common.appName')}
           </AppText>
-          <AppText color="quiet" centred>
+          <AppText color="quiet" centred maxScale={1.5}>
             {t('signIn.slogan')}
           </AppText>
         </View>
-        <RowsCard style={styles.benefits}>
-          {BENEFITS.map(([benefit, icon]) => (
-            <View key={benefit} style={styles.benefit}>
-              <Icon icon={icon} size={20} />
-              <AppText>{t(`signIn.benefit.${benefit}`)}</AppText>
-            </View>
-          ))}
-        </RowsCard>
+        {!cramped && <Benefits />}
         {expired && !signIn.error && (
           <Banner icon={KeyRound} message={t('failure.unauthorized')} />
         )}
@@ -75,6 +66,14 @@ export function SignInScreen() {
           />
         ))}
         <Button kind="plain" label={t('signIn.asGuest')} onPress={stayGuest} />
+        {cramped && <Benefits />}
+        <IconButton
+          icon={X}
+          color="quiet"
+          label={t('common.close')}
+          style={styles.close}
+          onPress={stayGuest}
+        />
       </Body>
     </Screen>
   );
@@ -82,12 +81,6 @@ export function SignInScreen() {
 
 const styles = StyleSheet.create({
   body: {paddingHorizontal: 24, paddingTop: 24, gap: 10},
-  brand: {alignItems: 'center', gap: 8},
-  benefits: {marginVertical: 22},
-  benefit: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
-    paddingVertical: 11,
-  },
+  brand: {alignItems: 'center', gap: 8, marginBottom: 22},
+  close: {position: 'absolute', top: 8, left: 6},
 });
