@@ -139,6 +139,7 @@ test('a series that came due while the phone was off is seen once as missed, and
 
 test('a refill sets the second and third pickups, and a retry from halfway doubles neither', async () => {
   const account = await world.signIn();
+  await account.backend.addMember({name: 'Mum'});
   const phone = await world.open('/reminders/refill', {
     account,
     notifications: 'granted',
@@ -148,7 +149,12 @@ test('a refill sets the second and third pickups, and a retry from halfway doubl
   await expect(phone.text('Both pickups have passed')).toBeShown();
 
   await pick(phone, 'First pickup', '2027-01-01');
-  await phone.role('textbox', 'Who it is for').fill('Mum');
+  const patient = phone.role('textbox', 'Who it is for');
+  await patient.fill('Mum');
+  await expect(phone.role('radio', 'Mum', {checked: true})).toBeShown();
+  await patient.fill('A neighbour');
+  await phone.role('radio', 'Mum', {checked: false}).click();
+  expect(await patient.inputValue()).toBe('Mum');
   await loseReplyTo(phone, 2);
   await phone.button('Save').click();
   await expect(phone.text('You are offline')).toBeShown();

@@ -93,7 +93,7 @@ export function SaveFailure({error}: Pick<Props, 'error'>) {
     <Banner
       icon={failure === 'offline' ? WifiOff : TriangleAlert}
       tone="danger"
-      title={t(`failure.${failure}`)}
+      message={t(`failure.${failure}`)}
     />
   ) : null;
 }

@@ -19,6 +19,7 @@ export const common = {
     '最多 {{max}} 個字，目前 {{length}} 個',
     'At most {{max}} characters; this has {{length}}',
   ],
+  hasFaults: ['請先修正標示的欄位', 'Fix the marked fields'],
   listSeparator: ['、', ', '],
   searchPrompt: [
     '搜尋診所、藥局、醫院或電話',
@@ -161,6 +162,6 @@ export const failure = {
   ],
   database_away: [
     '服務暫時中斷，請稍後再試',
-    'The service is briefly unavailable. Try again in a moment.',
+    'The service is down. Try again soon.',
   ],
 } as const satisfies Record<Failure, unknown>;

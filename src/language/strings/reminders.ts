@@ -76,7 +76,6 @@ export const reminders = {
     repeat: ['重複', 'Repeat'],
     interval: ['每幾天一次', 'Days between reminders'],
     note: ['備註（選填）', 'Note (optional)'],
-    hasFaults: ['請先修正上面標示的欄位', 'Check the fields above'],
   },
   remove: {
     action: ['刪除提醒', 'Delete reminder'],
@@ -105,8 +104,12 @@ export const reminders = {
     action: ['慢箋領藥', 'Chronic refill'],
     title: ['慢箋領藥提醒', 'Chronic refill reminders'],
     intro: [
-      '依慢性病連續處方箋，算出第 2、3 次領藥的日子。請以處方箋上印的日期為準，不同時可直接修改。',
-      'Sets the second and third pickups of a refill prescription (慢性病連續處方箋). If the dates printed on it differ, use those.',
+      '依慢性病連續處方箋，算出第 2、3 次領藥的日子。',
+      'Works out the next two pickups of a refill prescription (慢性病連續處方箋).',
+    ],
+    printedDates: [
+      '請以處方箋上印的日期為準，可直接修改。',
+      'If the dates printed on it differ, use those.',
     ],
     firstPickup: ['第 1 次領藥日', 'First pickup'],
     daysSupplied: ['每次給藥天數', 'Days supplied'],

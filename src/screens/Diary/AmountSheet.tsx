@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {parseMl} from '../../../domain/typedNumber';
 import {Button} from '../../components/Button';
 import {Sheet} from '../../components/Sheet';
+import {SaveFailure} from '../../components/states/Failure';
 import {TextField} from '../../components/TextField';
 
 interface Props {
@@ -13,6 +14,8 @@ interface Props {
   range: {min: number; max: number};
   initialMl?: number;
   busy?: boolean;
+  /** Why the last save failed. */
+  error?: unknown;
   onConfirm(ml: number): void;
   onClose(): void;
   children?: ReactNode;
@@ -27,6 +30,7 @@ export function AmountSheet({
   range,
   initialMl,
   busy,
+  error,
   onConfirm,
   onClose,
   children,
@@ -52,6 +56,7 @@ export function AmountSheet({
         onChangeText={setTyped}
         onSubmitEditing={confirm}
       />
+      <SaveFailure error={error} />
       <Button label={confirmLabel} busy={busy} onPress={confirm} />
       {children}
     </Sheet>

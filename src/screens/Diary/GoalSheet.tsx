@@ -2,7 +2,6 @@ import {useTranslation} from 'react-i18next';
 import {GOAL_ML, type Member} from '../../../domain/contract/member';
 import {defaultGoalMl} from '../../../domain/water/goal';
 import {Button} from '../../components/Button';
-import {SaveFailure} from '../../components/states/Failure';
 import {useSaveMember} from '../../network/members/useSaveMember';
 import {AmountSheet} from './AmountSheet';
 
@@ -27,6 +26,7 @@ export function GoalSheet({
       range={GOAL_ML}
       initialMl={member.goalMl}
       busy={saving.isPending}
+      error={saving.error}
       onConfirm={save}
       onClose={onClose}>
       {member.goalSetByHand && (
@@ -39,7 +39,6 @@ export function GoalSheet({
           onPress={() => save(null)}
         />
       )}
-      <SaveFailure error={saving.error} />
     </AmountSheet>
   );
 }

@@ -6,12 +6,11 @@ import {
   MAX_MESSAGE_LENGTH,
 } from '../../../domain/contract/feedback';
 import {REGION_CODES} from '../../../domain/regions';
-import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {Chip, ChipGroup} from '../../components/Chip';
 import {OptionSheet} from '../../components/OptionSheet';
-import {Body, Footer} from '../../components/Screen';
-import {SaveFailure} from '../../components/states/Failure';
+import {Body} from '../../components/Screen';
+import {FormFooter} from '../../components/states/FormFooter';
 import {PickerField, TextField} from '../../components/TextField';
 import {usePlaceWords} from '../../language/usePlaceWords';
 import {useTextFault} from '../../language/useTextFault';
@@ -57,10 +56,11 @@ export function FeedbackForm({missingName, sending}: Props) {
     MAX_MESSAGE_LENGTH,
     isReport ? undefined : t('feedback.messageMissing'),
   );
+  const valid = !nameFault && !messageFault;
 
   const send = () => {
     setTried(true);
-    if (!nameFault && !messageFault) {
+    if (valid) {
       // The name alone is a whole report.
       sending.mutate(
         isReport
@@ -115,14 +115,13 @@ export function FeedbackForm({missingName, sending}: Props) {
           />
         </Card>
       </Body>
-      <Footer>
-        <SaveFailure error={sending.error} />
-        <Button
-          label={t('feedback.send')}
-          busy={sending.isPending}
-          onPress={send}
-        />
-      </Footer>
+      <FormFooter
+        label={t('feedback.send')}
+        fault={tried && !valid && t('common.hasFaults')}
+        error={sending.error}
+        busy={sending.isPending}
+        onSubmit={send}
+      />
       {choosingRegion && (
         <OptionSheet
           title={t('feedback.region')}

@@ -8,10 +8,10 @@ import {
 } from '../../../domain/contract/member';
 import {parseWeightKg} from '../../../domain/typedNumber';
 import {defaultGoalMl} from '../../../domain/water/goal';
-import {Button, TextButton} from '../../components/Button';
+import {TextButton} from '../../components/Button';
 import {Card} from '../../components/Card';
-import {Body, Footer} from '../../components/Screen';
-import {SaveFailure} from '../../components/states/Failure';
+import {Body} from '../../components/Screen';
+import {FormFooter} from '../../components/states/FormFooter';
 import {TextField} from '../../components/TextField';
 import {useTextFault} from '../../language/useTextFault';
 import {useDeleteMember} from '../../network/members/useDeleteMember';
@@ -54,10 +54,11 @@ export function MemberForm({id, member}: Props) {
     MAX_MEMBER_NAME_LENGTH,
     t('family.nameMissing'),
   );
+  const valid = !nameFault && weightValid;
 
   const save = () => {
     setTried(true);
-    if (!nameFault && weightValid) {
+    if (valid) {
       saving.mutate({name: name.trim(), weightKg}, {onSuccess: leave});
     }
   };
@@ -117,14 +118,12 @@ export function MemberForm({id, member}: Props) {
           />
         )}
       </Body>
-      <Footer>
-        <SaveFailure error={saving.error ?? deleting.error} />
-        <Button
-          label={t('common.save')}
-          busy={saving.isPending || deleting.isPending}
-          onPress={save}
-        />
-      </Footer>
+      <FormFooter
+        fault={tried && !valid && t('common.hasFaults')}
+        error={saving.error ?? deleting.error}
+        busy={saving.isPending || deleting.isPending}
+        onSubmit={save}
+      />
     </>
   );
 }

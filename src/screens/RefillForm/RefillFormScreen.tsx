@@ -15,20 +15,19 @@ import {
 } from '../../../domain/reminders/refill';
 import {instantOf, timingFrom} from '../../../domain/reminders/times';
 import {AppText} from '../../components/AppText';
-import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {Header} from '../../components/Header';
-import {Fault} from '../../components/Fault';
 import {FieldPair} from '../../components/reminder/FieldPair';
 import {PlaceField} from '../../components/reminder/PlaceField';
 import {ClockField, DateField} from '../../components/reminder/TimeFields';
-import {Body, Footer, Screen} from '../../components/Screen';
-import {SaveFailure} from '../../components/states/Failure';
+import {Body, Screen} from '../../components/Screen';
+import {FormFooter} from '../../components/states/FormFooter';
 import {TextField} from '../../components/TextField';
 import {useTextFault} from '../../language/useTextFault';
 import {useSaveRefill} from '../../network/reminders/useSaveRefill';
 import {useDiscardGuard} from '../../shared/hooks/useDiscardGuard';
 import {useNow} from '../../shared/hooks/useNow';
+import {PatientField} from './PatientField';
 import {PickupField} from './PickupField';
 
 const emptyFields = () => ({
@@ -64,7 +63,7 @@ export function RefillFormScreen() {
   const nameFault = faultOf(name, MAX_MEMBER_NAME_LENGTH);
   const fault =
     nameFault || !days
-      ? t('reminders.form.hasFaults')
+      ? t('common.hasFaults')
       : ahead.length === 0 && t('reminders.refill.allPassed');
 
   const draftOf = ({pickup, date}: (typeof ahead)[number]): ReminderDraft => ({
@@ -98,6 +97,11 @@ export function RefillFormScreen() {
           <AppText variant="note" color="quiet">
             {t('reminders.refill.intro')}
           </AppText>
+          <PatientField
+            name={name}
+            error={nameFault}
+            onChange={patient => change({patient})}
+          />
           <FieldPair>
             <DateField
               pastToo
@@ -117,6 +121,9 @@ export function RefillFormScreen() {
           </FieldPair>
         </Card>
         <Card>
+          <AppText variant="note" color="quiet">
+            {t('reminders.refill.printedDates')}
+          </AppText>
           {pickups.map(each => (
             <PickupField
               key={each.pickup}
@@ -133,30 +140,18 @@ export function RefillFormScreen() {
           />
         </Card>
         <Card>
-          <TextField
-            label={t('reminders.refill.patient')}
-            placeholder={t('family.namePrompt')}
-            error={nameFault}
-            onChangeText={patient => change({patient})}
-          />
           <PlaceField
             value={facility}
             onChange={place => change({facility: place})}
           />
         </Card>
       </Body>
-      <Footer>
-        {tried && fault ? (
-          <Fault>{fault}</Fault>
-        ) : (
-          <SaveFailure error={saving.error} />
-        )}
-        <Button
-          label={t('common.save')}
-          busy={saving.isPending}
-          onPress={save}
-        />
-      </Footer>
+      <FormFooter
+        fault={tried && fault}
+        error={saving.error}
+        busy={saving.isPending}
+        onSubmit={save}
+      />
     </Screen>
   );
 }

@@ -10,12 +10,11 @@ import {
   type Reminder,
 } from '../../../domain/contract/reminder';
 import {instantOf} from '../../../domain/reminders/times';
-import {Button, TextButton} from '../../components/Button';
+import {TextButton} from '../../components/Button';
 import {Card} from '../../components/Card';
-import {Fault} from '../../components/Fault';
 import {PlaceField} from '../../components/reminder/PlaceField';
-import {Body, Footer} from '../../components/Screen';
-import {SaveFailure} from '../../components/states/Failure';
+import {Body} from '../../components/Screen';
+import {FormFooter} from '../../components/states/FormFooter';
 import {TextField} from '../../components/TextField';
 import {useTextFault} from '../../language/useTextFault';
 import {useDeleteReminder} from '../../network/reminders/useDeleteReminder';
@@ -130,18 +129,14 @@ export function ReminderForm(props: {start: Fields; saved?: Reminder}) {
           />
         )}
       </Body>
-      <Footer>
-        {triedAt && isFaulty(triedAt) ? (
-          <Fault>{t('reminders.form.hasFaults')}</Fault>
-        ) : (
-          <SaveFailure error={saving.error ?? deleting.error} />
-        )}
-        <Button
-          label={t('common.save')}
-          busy={saving.isPending || deleting.isPending}
-          onPress={save}
-        />
-      </Footer>
+      <FormFooter
+        fault={
+          triedAt !== undefined && isFaulty(triedAt) && t('common.hasFaults')
+        }
+        error={saving.error ?? deleting.error}
+        busy={saving.isPending || deleting.isPending}
+        onSubmit={save}
+      />
     </>
   );
 }
