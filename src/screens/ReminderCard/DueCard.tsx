@@ -6,6 +6,7 @@ import {isCalledOff} from '../../../domain/booking/rules';
 import type {Reminder} from '../../../domain/contract/reminder';
 import {localTime} from '../../../domain/localTime';
 import {anchorOf, lastTime} from '../../../domain/reminders/times';
+import {keepsTaiwanTime, taiwanTime} from '../../../domain/taiwanTime';
 import {AppText} from '../../components/AppText';
 import {Banner} from '../../components/Banner';
 import {NoticeCard} from '../../components/NoticeCard';
@@ -25,7 +26,7 @@ interface Props {
   children: ReactNode;
 }
 
-/** A reminder at the time that it was last due, which from then on counts as seen. */
+/** A reminder with its visit's time, or else the time that it was last due. From then on it counts as seen. */
 export function DueCard({reminder, children}: Props) {
   const {t} = useTranslation();
   const styles = useStyles();
@@ -37,7 +38,12 @@ export function DueCard({reminder, children}: Props) {
   const visit = useAppointments().data?.find(each => each.id === appointmentId);
 
   const dueAt = lastTime(reminder, useNow())?.getTime();
-  const {date, clock} = dueAt ? localTime(dueAt) : anchorOf(reminder);
+  const due = dueAt ? localTime(dueAt) : anchorOf(reminder);
+  // Below a clinic's name, the time that the alarm rang would be read as the time to be there.
+  const {date, clock} = visit ? taiwanTime(visit.start) : due;
+  const remark = visit
+    ? !keepsTaiwanTime(visit.start) && t('calendar.taiwanTime')
+    : repeat(repeatDays);
   useEffect(() => {
     if (dueAt) {
       dispatch(dueTimesSeen({[id]: dueAt}));
@@ -64,7 +70,7 @@ export function DueCard({reminder, children}: Props) {
           {clock}
         </AppText>
         <AppText color="quiet" centred>
-          {dotted(calendar.format(date, 'longDay'), repeat(repeatDays))}
+          {dotted(calendar.format(date, 'longDay'), remark)}
         </AppText>
       </View>
       {note !== '' && (

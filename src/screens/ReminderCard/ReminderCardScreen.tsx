@@ -7,10 +7,11 @@ import {Button} from '../../components/Button';
 import {Header} from '../../components/Header';
 import {Logo} from '../../components/Logo';
 import {NoticeCard} from '../../components/NoticeCard';
-import {Body, Screen} from '../../components/Screen';
+import {Body, Footer, Screen} from '../../components/Screen';
 import {PendingBody} from '../../components/states/QueryBody';
 import {useReminders} from '../../network/reminders/useReminders';
 import type {ScreenProps} from '../../routes/names';
+import {useTheme} from '../../styles/theme';
 import {DueCard} from './DueCard';
 
 export function ReminderCardScreen({
@@ -19,6 +20,7 @@ export function ReminderCardScreen({
 }: ScreenProps<'ReminderCard'>) {
   const {t} = useTranslation();
   const insets = useSafeAreaInsets();
+  const {largeType} = useTheme();
   const query = useReminders();
   const reminder = query.data?.find(({id}) => id === route.params.id);
   const dismiss = (
@@ -39,23 +41,27 @@ export function ReminderCardScreen({
   return (
     <Screen>
       <Body centred style={{marginTop: insets.top}}>
-        <View style={styles.brand}>
-          <Logo size={44} />
-          <AppText variant="figure" maxScale={1.5}>
-            {t('common.appName')}
-          </AppText>
-        </View>
+        {!largeType && (
+          <View style={styles.brand}>
+            <Logo size={44} />
+            <AppText variant="figure" maxScale={1.5}>
+              {t('common.appName')}
+            </AppText>
+          </View>
+        )}
         {reminder ? (
-          <DueCard reminder={reminder}>{dismiss}</DueCard>
+          <DueCard reminder={reminder}>{!largeType && dismiss}</DueCard>
         ) : (
           <NoticeCard
             icon={BellOff}
             tone="quiet"
             title={t('reminders.card.gone')}>
-            {dismiss}
+            {!largeType && dismiss}
           </NoticeCard>
         )}
       </Body>
+      {/* At large type the card runs to several screens, and this is the way out. */}
+      {largeType && <Footer>{dismiss}</Footer>}
     </Screen>
   );
 }
