@@ -4,9 +4,12 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {GUTTER, themedStyles} from '../styles/theme';
+import {GUTTER, themedStyles, TOUCH} from '../styles/theme';
 import {AppText} from './AppText';
 import {IconButton} from './IconButton';
+import {Touchable} from './Touchable';
+
+const MAX_SCALE = 1.5;
 
 interface Props {
   title?: string;
@@ -40,7 +43,7 @@ export function Header({title, tab, centre, right, children}: Props) {
             <AppText
               role="heading"
               variant={tab ? 'figure' : 'title'}
-              maxScale={1.5}>
+              maxScale={MAX_SCALE}>
               {title}
             </AppText>
           )}
@@ -52,8 +55,28 @@ export function Header({title, tab, centre, right, children}: Props) {
   );
 }
 
+/** An action in words, for the header's `right`. */
+export const HeaderButton = ({
+  label,
+  onPress,
+}: {
+  label: string;
+  onPress(): void;
+}) => (
+  <Touchable style={useStyles().button} onPress={onPress}>
+    <AppText variant="label" color="brand" maxScale={MAX_SCALE}>
+      {label}
+    </AppText>
+  </Touchable>
+);
+
 const useStyles = themedStyles(({colors}) => ({
-  header: {backgroundColor: colors.card},
+  // Without the line, a card that scrolls under the header merges with it.
+  header: {
+    borderBottomWidth: 1,
+    borderBottomColor: colors.line,
+    backgroundColor: colors.card,
+  },
   bar: {
     minHeight: 60,
     flexDirection: 'row',
@@ -65,4 +88,10 @@ const useStyles = themedStyles(({colors}) => ({
   },
   tabBar: {paddingLeft: GUTTER},
   middle: {flex: 1},
+  button: {
+    minWidth: TOUCH,
+    minHeight: TOUCH,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+  },
 }));

@@ -3,6 +3,7 @@ import {DAY_MS, MINUTE_MS} from '../../domain/taiwanTime';
 import {setUpWorld} from '../support/browser';
 
 const world = setUpWorld({
+  live: ['TNN'],
   facilities: [
     {
       type: 'pharmacy',
@@ -10,6 +11,7 @@ const world = setUpWorld({
       nameEn: 'Haoqing Pharmacy',
       specialties: [],
     },
+    {listed: true, bookingEnabled: true},
   ],
 });
 
@@ -127,6 +129,7 @@ test('a series that came due while the phone was off is seen once as missed, and
   await expect(phone.text('You are offline', {exact: true})).toBeShown();
   await phone.set({offline: false});
   await phone.role('switch', 'Eye drops', {checked: true}).click();
+  await expect(phone.text('This reminder is off')).toBeShown();
   await phone.button('Eye drops Daily').click();
   await phone.role('radio', 'Every few days').click();
   await phone.role('textbox', 'Days between').fill('１４');
@@ -135,6 +138,49 @@ test('a series that came due while the phone was off is seen once as missed, and
   await phone.button('Delete reminder').click();
   await phone.button('Delete', {exact: true}).click();
   await expect(phone.text('No reminders yet')).toBeShown();
+});
+
+test('a long list draws only the rows near the screen, and a switch being saved stays with its reminder', async () => {
+  const account = await world.signIn();
+  for (let day = 1; day <= 40; day++) {
+    await account.backend.saveReminder(randomUUID(), {
+      type: 'other',
+      title: `Day ${day}.`,
+      fireAt: new Date(+world.now() + day * DAY_MS).toISOString(),
+    });
+  }
+  const phone = await world.open('/reminders', {account});
+  await phone.page.route('**/api/reminders/*', () => {});
+  await phone.role('switch', 'Day 1.').click();
+  const off = phone.role('switch', 'Day', {checked: false});
+  await expect(off).toBeShown();
+  expect(await phone.role('switch').count()).toBeLessThan(20);
+
+  await phone.page.mouse.wheel(0, 10000);
+  await expect(phone.role('switch', 'Day 40.')).toBeShown();
+  await expect(off).toBeGone();
+  await phone.page.mouse.wheel(0, -10000);
+  await expect(phone.role('switch', 'Day 1.', {checked: false})).toBeShown();
+});
+
+test('a visit’s card gives the time of the visit, not of the alarm', async () => {
+  const account = await world.signIn();
+  const slotId = await world.staff.addSlot(world.facilities[1].id, {
+    start: '2027-01-08T10:00:00+08:00',
+  });
+  const {id} = await account.backend.book({id: randomUUID(), slotId});
+  await account.backend.saveReminder(id, {
+    type: 'appointment',
+    title: 'Check-up',
+    appointmentId: id,
+    fireAt: '2027-01-07T20:00:00+08:00',
+  });
+  const phone = await world.open(`/reminders/due/${id}`, {
+    account,
+    timezoneId: 'Asia/Tokyo',
+  });
+  await expect(phone.text('10:00', {exact: true})).toBeShown();
+  await expect(phone.text('Friday 8 January · Taiwan time')).toBeShown();
 });
 
 test('a refill sets the second and third pickups, and a retry from halfway doubles neither', async () => {

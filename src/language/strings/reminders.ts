@@ -20,7 +20,7 @@ export const reminders = {
     none: ['不重複', 'Never'],
     daily: ['每天', 'Daily'],
     custom: ['每隔幾天', 'Every few days'],
-    every: ['每 {{days}} 天', 'Every {{days}} days'],
+    every: ['每\u00a0{{days}}\u00a0天', 'Every\u00a0{{days}}\u00a0days'],
   },
   next: ['下次：{{time}}', 'Next: {{time}}'],
   days: ['天', 'days'],
@@ -31,7 +31,7 @@ export const reminders = {
   empty: {
     title: ['還沒有提醒', 'No reminders yet'],
     message: [
-      '不管是領藥、回診還是量血壓，時間到了就通知你，沒有網路也會響。',
+      '領藥、回診、量血壓，時間到就通知你，沒有網路也會響。',
       'For a refill, a visit or a daily check. They ring without a connection too.',
     ],
   },
@@ -51,7 +51,7 @@ export const reminders = {
     ],
   },
   saved: {
-    plain: ['已儲存提醒', 'Reminder saved'],
+    off: ['已儲存，這個提醒已關閉', 'Saved. This reminder is off.'],
     rings: ['已設定提醒：{{time}}', 'Reminder set: {{time}}'],
     silent: [
       '已儲存，開啟通知後才會響起',
@@ -66,7 +66,7 @@ export const reminders = {
     type: ['類型', 'Type'],
     title: ['標題', 'Title'],
     titlePrompt: {
-      prescription: ['例如：幫媽媽領藥', 'e.g. Mum’s pills'],
+      prescription: ['例如：領血壓藥', 'e.g. Mum’s pills'],
       appointment: ['例如：女兒回診', 'e.g. Check-up'],
       other: ['例如：量血壓', 'e.g. Eye drops'],
     },
@@ -101,15 +101,15 @@ export const reminders = {
     ],
   },
   refill: {
-    action: ['慢箋領藥', 'Chronic refill'],
-    title: ['慢箋領藥提醒', 'Chronic refill reminders'],
+    action: ['慢箋領藥', 'Refills'],
+    title: ['慢箋領藥提醒', 'Refill reminders'],
     intro: [
       '依慢性病連續處方箋，算出第 2、3 次領藥的日子。',
-      'Works out the next two pickups of a refill prescription (慢性病連續處方箋).',
+      'Works out the 2nd and 3rd pickups of a refill prescription (慢性病連續處方箋).',
     ],
     printedDates: [
-      '請以處方箋上印的日期為準，可直接修改。',
-      'If the dates printed on it differ, use those.',
+      '請以處方箋上的日期為準，可修改。',
+      'If the prescription gives other dates, use those.',
     ],
     firstPickup: ['第 1 次領藥日', 'First pickup'],
     daysSupplied: ['每次給藥天數', 'Days supplied'],
@@ -120,7 +120,7 @@ export const reminders = {
       third: ['第 3 次領藥', 'Third pickup'],
     },
     window: [
-      '預估可領藥：{{from}}至 {{to}}',
+      '預估可領藥：{{from}}至\u00a0{{to}}',
       'Usually from {{from}} to {{to}}',
     ],
     passed: [

@@ -15,7 +15,7 @@ export function useAnnounceSaved() {
   return async (saved: Reminder[]) => {
     const times = saved.flatMap(each => nextRing(each, new Date()) ?? []);
     if (times.length === 0) {
-      toast({text: t('reminders.saved.plain')});
+      toast({text: t('reminders.saved.off')});
     } else if ((await ask()) === 'granted') {
       const time = times.map(when).join(t('common.listSeparator'));
       toast({text: t('reminders.saved.rings', {time})});

@@ -1,8 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {waterDay, waterHistory} from '../../../domain/water/progress';
-import {TextButton} from '../../components/Button';
-import {Header} from '../../components/Header';
+import {Header, HeaderButton} from '../../components/Header';
 import {MemberChips} from '../../components/MemberChips';
 import {Screen} from '../../components/Screen';
 import {QueryBody} from '../../components/states/QueryBody';
@@ -24,7 +23,7 @@ export function DiaryScreen({navigation}: ScreenProps<'Diary'>) {
       <Header
         title={t('water.title')}
         right={
-          <TextButton
+          <HeaderButton
             label={t('family.title')}
             onPress={() => navigation.navigate(ROUTES.Family)}
           />

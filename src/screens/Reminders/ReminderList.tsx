@@ -1,6 +1,5 @@
 import {FlashList} from '@shopify/flash-list';
 import Bell from 'lucide-react-native/icons/bell';
-import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {Reminder} from '../../../domain/contract/reminder';
@@ -29,10 +28,9 @@ interface Props {
   reminders: Reminder[];
   error: unknown;
   refetch(): Promise<unknown>;
-  foot: ReactElement | null;
 }
 
-export function ReminderList({reminders, error, refetch, foot}: Props) {
+export function ReminderList({reminders, error, refetch}: Props) {
   const {t} = useTranslation();
   const styles = useStyles();
   const pull = usePullToRefresh(refetch);
@@ -52,7 +50,6 @@ export function ReminderList({reminders, error, refetch, foot}: Props) {
           title={t('reminders.empty.title')}
           message={t('reminders.empty.message')}
         />
-        {foot}
       </Body>
     );
   }
@@ -73,8 +70,6 @@ export function ReminderList({reminders, error, refetch, foot}: Props) {
           <PermissionBanner />
         </>
       }
-      ListFooterComponentStyle={styles.foot}
-      ListFooterComponent={foot}
       renderItem={({item, index}) =>
         isRow(item) ? (
           <View
@@ -103,7 +98,6 @@ export function ReminderList({reminders, error, refetch, foot}: Props) {
 const useStyles = themedStyles(({colors}) => ({
   list: {paddingHorizontal: GUTTER, paddingTop: 10, paddingBottom: 24},
   banners: {gap: 10},
-  foot: {marginTop: 10},
   heading: {paddingVertical: 10},
   row: {paddingHorizontal: CARD_PADDING, backgroundColor: colors.card},
   first: {borderTopLeftRadius: RADIUS, borderTopRightRadius: RADIUS},

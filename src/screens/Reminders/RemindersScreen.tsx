@@ -2,8 +2,9 @@ import {useNavigation} from '@react-navigation/native';
 import Pill from 'lucide-react-native/icons/pill';
 import Plus from 'lucide-react-native/icons/plus';
 import {useTranslation} from 'react-i18next';
-import {Button, ButtonRow} from '../../components/Button';
-import {Header} from '../../components/Header';
+import {StyleSheet, View} from 'react-native';
+import {Button} from '../../components/Button';
+import {Header, HeaderButton} from '../../components/Header';
 import {Footer, Screen} from '../../components/Screen';
 import {PendingBody} from '../../components/states/QueryBody';
 import {useReminders} from '../../network/reminders/useReminders';
@@ -16,38 +17,50 @@ export function RemindersScreen() {
   const {navigate} = useNavigation();
   const {largeType} = useTheme();
   const query = useReminders();
-  // At large type it scrolls with the list: two stacked buttons would take a quarter of a small screen.
-  const refill = (
-    <Button
-      kind="tinted"
-      icon={Pill}
-      label={t('reminders.refill.action')}
-      onPress={() => navigate(ROUTES.RefillForm)}
-    />
-  );
+  // At large type it goes in the header: two stacked buttons would take a quarter of a small screen.
+  const refill = {
+    label: t('reminders.refill.action'),
+    onPress: () => navigate(ROUTES.RefillForm),
+  };
   return (
     <Screen>
-      <Header title={t('reminders.title')} />
+      <Header
+        title={t('reminders.title')}
+        right={largeType && <HeaderButton {...refill} />}
+      />
       {query.data ? (
         <ReminderList
           reminders={query.data}
           error={query.error}
           refetch={query.refetch}
-          foot={largeType ? refill : null}
         />
       ) : (
         <PendingBody query={query} />
       )}
       <Footer>
-        <ButtonRow>
-          {!largeType && refill}
+        <View style={styles.actions}>
+          {!largeType && (
+            <Button
+              {...refill}
+              kind="tinted"
+              icon={Pill}
+              style={styles.action}
+            />
+          )}
           <Button
             icon={Plus}
             label={t('reminders.add')}
+            style={styles.action}
             onPress={() => navigate(ROUTES.ReminderForm)}
           />
-        </ButtonRow>
+        </View>
       </Footer>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: {flexDirection: 'row', gap: 10},
+  // Each is as wide as its label asks, so that neither wraps on a narrow phone.
+  action: {flexGrow: 1, flexShrink: 1},
+});
