@@ -11,7 +11,7 @@ export const favourites = {
     '按圖釘，就會顯示在首頁。',
     'Tap a pin to show that place on Home.',
   ],
-  dragHint: ['拖曳左側把手可調整順序。', 'Drag a handle to change the order.'],
+  dragHint: ['拖曳或點把手來排序。', 'Drag or tap a handle to reorder.'],
   others: ['其他收藏', 'Other favourites'],
   reorder: [
     '調整{{name}}的順序，目前第 {{place}} 個',

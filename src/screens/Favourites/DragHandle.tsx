@@ -1,7 +1,7 @@
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
 import type {FacilitySummary} from '../../../domain/contract/facility';
 import {IconButton} from '../../components/IconButton';
@@ -37,7 +37,7 @@ export function DragHandle({facility, index, onDrag, onDrop, onTap}: Props) {
 
   return (
     <GestureDetector gesture={pan}>
-      <View collapsable={false} style={styles.handle}>
+      <View collapsable={false}>
         <IconButton
           icon={GripVertical}
           color="quiet"
@@ -48,5 +48,3 @@ export function DragHandle({facility, index, onDrag, onDrop, onTap}: Props) {
     </GestureDetector>
   );
 }
-
-const styles = StyleSheet.create({handle: {marginLeft: -12, marginRight: -6}});

@@ -1,7 +1,7 @@
 import Pin from 'lucide-react-native/icons/pin';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import type {Favourite} from '../../../domain/contract/favourite';
 import {CallButton} from '../../components/facility/CallButton';
 import {FacilityRow} from '../../components/facility/FacilityRow';
@@ -10,7 +10,10 @@ import {OpenStatusText} from '../../components/facility/OpenStatusText';
 import {IconButton} from '../../components/IconButton';
 import {dotted, usePlaceWords} from '../../language/usePlaceWords';
 import {useFavouriteChanges} from '../../network/favourites/useFavouriteChanges';
-import {themedStyles} from '../../styles/theme';
+import {useTheme} from '../../styles/theme';
+
+/** On a narrower phone, two buttons abreast leave the name too little room. */
+const SIDE_BY_SIDE_WIDTH = 375;
 
 interface Props {
   favourite: Favourite;
@@ -23,7 +26,8 @@ export function FavouriteRow({
 }: Props) {
   const {t} = useTranslation();
   const words = usePlaceWords();
-  const styles = useStyles();
+  const {largeType} = useTheme();
+  const narrow = useWindowDimensions().width < SIDE_BY_SIDE_WIDTH;
   const changes = useFavouriteChanges();
   const {id, regionCode, district} = facility;
   const toggle = pinned ? 'unpin' : 'pin';
@@ -31,13 +35,16 @@ export function FavouriteRow({
   return (
     <FacilityRow
       facility={facility}
-      leading={handle}
+      leading={
+        !largeType && handle && <View style={styles.handle}>{handle}</View>
+      }
       detail={dotted(
         words.kind(facility),
         district && words.district(regionCode, district),
       )}
       trailing={
-        <View style={styles.buttons}>
+        <View
+          style={!largeType && (narrow ? styles.stacked : styles.sideBySide)}>
           <IconButton
             icon={Pin}
             color={pinned ? 'brand' : 'quiet'}
@@ -48,6 +55,7 @@ export function FavouriteRow({
             onPress={() => changes[toggle](id)}
           />
           <CallButton facility={facility} />
+          {largeType && handle}
         </View>
       }>
       <OpenStatusText facility={facility} />
@@ -56,6 +64,8 @@ export function FavouriteRow({
   );
 }
 
-const useStyles = themedStyles(({largeType}) => ({
-  buttons: {flexDirection: largeType ? 'column' : 'row'},
-}));
+const styles = StyleSheet.create({
+  handle: {marginLeft: -12, marginRight: -6},
+  sideBySide: {flexDirection: 'row'},
+  stacked: {paddingBottom: 10},
+});
