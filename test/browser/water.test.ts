@@ -39,6 +39,7 @@ test('acceptance 3: Mum at 58 kg has a goal of 1750 ml and a log of her own', as
   // Her doctor limits her to 1,000 ml: going over is stated, not cheered.
   await phone.role('radio', 'Mum').click();
   await phone.button('Edit the goal').click();
+  await expect(phone.role('heading', 'Mum · Daily goal')).toBeShown();
   await phone.role('textbox', 'Goal').fill('400');
   await phone.button('Save').click();
   await expect(phone.text('Enter a whole number from 500 to 5000')).toBeShown();
@@ -50,7 +51,7 @@ test('acceptance 3: Mum at 58 kg has a goal of 1750 ml and a log of her own', as
   await expect(phone.text('100% · 200 ml above the goal')).toBeShown();
 
   await phone.button('Family', {exact: true}).click();
-  await phone.button('Mum 58 kg · Goal 1000 ml').click();
+  await phone.button('Mum 58 kg · Water goal 1000 ml').click();
   await phone.button('Delete this member').click();
   await phone.button('Delete', {exact: true}).click();
   await expect(phone.text('Add relatives or friends')).toBeShown();

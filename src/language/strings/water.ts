@@ -4,13 +4,13 @@ export const water = {
   today: ['今日喝水 · {{percent}}%', 'Water today · {{percent}}%'],
   ofGoal: ['/\u00a0{{ml}}\u00a0ml', '/\u00a0{{ml}}\u00a0ml'],
   under: [
-    '{{percent}}% · 距離目標 {{ml}} ml',
-    '{{percent}}% · {{ml}} ml below the goal',
+    '{{percent}}% · 距離目標 {{ml}}\u00a0ml',
+    '{{percent}}% · {{ml}}\u00a0ml below the goal',
   ],
   level: ['{{percent}}% · 與目標相同', '{{percent}}% · at the goal'],
   over: [
-    '{{percent}}% · 超過目標 {{ml}} ml',
-    '{{percent}}% · {{ml}} ml above the goal',
+    '{{percent}}% · 超過目標 {{ml}}\u00a0ml',
+    '{{percent}}% · {{ml}}\u00a0ml above the goal',
   ],
   add: ['記錄 {{ml}} ml', 'Add {{ml}} ml'],
   added: ['已記錄 {{ml}} ml', 'Added {{ml}} ml'],
@@ -45,8 +45,8 @@ export const water = {
       '若醫師有交代飲水量，請以醫師的指示為準。',
       "A doctor's advice on how much to drink comes first.",
     ],
-    byWeight: ['依體重計算（{{ml}} ml）', 'Go by weight ({{ml}} ml)'],
-    usual: ['恢復預設（{{ml}} ml）', 'Use the default ({{ml}} ml)'],
+    byWeight: ['依體重計算（{{ml}}\u00a0ml）', 'Go by weight ({{ml}}\u00a0ml)'],
+    usual: ['恢復預設（{{ml}}\u00a0ml）', 'Use the default ({{ml}}\u00a0ml)'],
   },
   history: {
     title: ['最近 7 天', 'Last 7 days'],

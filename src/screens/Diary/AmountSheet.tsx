@@ -1,12 +1,15 @@
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {Member} from '../../../domain/contract/member';
 import {parseMl} from '../../../domain/typedNumber';
 import {Button} from '../../components/Button';
 import {Sheet} from '../../components/Sheet';
 import {SaveFailure} from '../../components/states/Failure';
 import {TextField} from '../../components/TextField';
+import {dotted} from '../../language/usePlaceWords';
 
 interface Props {
+  member: Member;
   title: string;
   label: string;
   hint?: string;
@@ -21,8 +24,9 @@ interface Props {
   children?: ReactNode;
 }
 
-/** Asks for a number of millilitres. */
+/** Asks for a number of millilitres, and says for whom. */
 export function AmountSheet({
+  member,
   title,
   label,
   hint,
@@ -43,7 +47,9 @@ export function AmountSheet({
   const confirm = () => (valid ? onConfirm(ml) : setTried(true));
 
   return (
-    <Sheet title={title} onClose={onClose}>
+    <Sheet
+      title={dotted(!member.isSelf && member.name, title)}
+      onClose={onClose}>
       <TextField
         autoFocus
         selectTextOnFocus

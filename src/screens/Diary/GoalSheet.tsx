@@ -19,6 +19,7 @@ export function GoalSheet({
 
   return (
     <AmountSheet
+      member={member}
       title={t('water.goal.title')}
       label={t('water.goal.label')}
       hint={t('water.goal.doctor')}

@@ -102,6 +102,7 @@ export function TodayCard({member, day}: {member: Member; day: WaterDay}) {
       </View>
       {sheet === 'amount' && (
         <AmountSheet
+          member={member}
           title={t('water.custom.title')}
           label={t('water.custom.label')}
           confirmLabel={t('water.custom.confirm')}

@@ -1,5 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
 import UserRound from 'lucide-react-native/icons/user-round';
+import Users from 'lucide-react-native/icons/users';
 import {useTranslation} from 'react-i18next';
 import {MAX_MEMBERS} from '../../../domain/contract/member';
 import {AppText} from '../../components/AppText';
@@ -7,6 +8,7 @@ import {Button} from '../../components/Button';
 import {RowsCard} from '../../components/Card';
 import {Header} from '../../components/Header';
 import {ListRow} from '../../components/ListRow';
+import {NoticeCard} from '../../components/NoticeCard';
 import {Footer, Screen} from '../../components/Screen';
 import {QueryBody} from '../../components/states/QueryBody';
 import {useMemberName} from '../../language/useMemberName';
@@ -43,9 +45,11 @@ export function FamilyScreen({navigation}: ScreenProps<'Family'>) {
               ))}
             </RowsCard>
             {members.length === 1 && (
-              <AppText color="quiet" centred>
-                {t('family.none')}
-              </AppText>
+              <NoticeCard
+                icon={Users}
+                title={t('family.none')}
+                message={t('family.noneMessage')}
+              />
             )}
           </>
         )}

@@ -49,6 +49,10 @@ export function MemberForm({id, member}: Props) {
     weightKg === null
       ? weight.trim() === ''
       : weightKg >= WEIGHT_KG.min && weightKg <= WEIGHT_KG.max;
+  const goalHint =
+    weightKg === null
+      ? t('family.weightUse')
+      : t('family.goalFollows', {ml: defaultGoalMl(weightKg)});
   const nameFault = faultOf(
     name,
     MAX_MEMBER_NAME_LENGTH,
@@ -97,7 +101,7 @@ export function MemberForm({id, member}: Props) {
             hint={
               member?.goalSetByHand
                 ? t('family.goalKept', {ml: member.goalMl})
-                : t('family.goalFollows', {ml: defaultGoalMl(weightKg)})
+                : goalHint
             }
             error={
               tried && !weightValid
