@@ -31,7 +31,6 @@ export function Banner({icon, tone = 'amber', title, message, action}: Props) {
   return (
     <View
       role="alert"
-
       style={[styles.banner, {backgroundColor: colors[ground]}]}>
       {!largeType && <Icon icon={icon} size={20} color={ink} />}
       <View style={styles.words}>

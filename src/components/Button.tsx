@@ -1,3 +1,4 @@
+import {Children} from 'react';
 import {
   ActivityIndicator,
   StyleSheet,
@@ -9,7 +10,6 @@ import {RADIUS, TOUCH, useTheme} from '../styles/theme';
 import {AppText} from './AppText';
 import {Icon, type IconShape} from './Icon';
 import {Touchable, type TouchableProps} from './Touchable';
-import {Children} from 'react';
 
 const KINDS = {
   filled: {ink: 'onBrand', ground: 'brand'},

@@ -44,7 +44,7 @@ export function Sheet({title, onClose, children}: SheetProps) {
         />
         <View style={styles.sheet}>
           <View style={styles.heading}>
-            <AppText role="heading" variant="title">
+            <AppText role="heading" variant="title" maxScale={1.5}>
               {title}
             </AppText>
             <IconButton

@@ -8,6 +8,8 @@ import {Fault} from './Fault';
 import {Icon, type IconShape} from './Icon';
 import {Touchable} from './Touchable';
 
+const PADDING = 12;
+
 /** Writing `value` back, or a `maxLength`, would cut into Zhuyin while it is being composed. */
 export interface InputProps extends Omit<
   TextInputProps,
@@ -74,7 +76,7 @@ export function TextField({label, hint, error, unit, ...props}: Props) {
           accessibilityHint={error ?? hint}
           onFocus={() => setFocused(true)}
           onBlur={() => setFocused(false)}
-          style={props.multiline && styles.multiline}
+          style={[styles.toEdge, props.multiline && styles.multiline]}
           {...props}
         />
         {unit !== undefined && <AppText color="quiet">{unit}</AppText>}
@@ -124,7 +126,7 @@ const useStyles = themedStyles(({colors, fontScale}) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 8,
-    paddingHorizontal: 12,
+    paddingHorizontal: PADDING,
     borderRadius: RADIUS,
     borderWidth: 1,
     borderColor: colors.outline,
@@ -138,7 +140,7 @@ const useStyles = themedStyles(({colors, fontScale}) => ({
   input: {
     flex: 1,
     minWidth: 0,
-    minHeight: 46,
+    minHeight: textStyle('body', fontScale).lineHeight + 2 * PADDING,
     paddingHorizontal: 0,
     paddingVertical: 8,
     fontSize: textStyle('body', fontScale).fontSize,
@@ -146,10 +148,12 @@ const useStyles = themedStyles(({colors, fontScale}) => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  picked: {flex: 1, paddingVertical: 12},
+  // The box's padding takes taps too, which a narrow field needs.
+  toEdge: {marginLeft: -PADDING, paddingLeft: PADDING},
+  picked: {flex: 1, paddingVertical: PADDING},
   multiline: {
     minHeight: 110 * fontScale,
-    paddingVertical: 12,
+    paddingVertical: PADDING,
     textAlignVertical: 'top',
   },
 }));

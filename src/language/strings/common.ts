@@ -76,9 +76,12 @@ export const calendar = {
   taiwanTime: ['台灣時間', 'Taiwan time'],
   /** date-fns patterns. */
   pattern: {
-    day: ['M 月 d 日（EEEEE）', 'EEE d MMM'],
-    dayWithYear: ['yyyy 年 M 月 d 日（EEEEE）', 'EEE d MMM yyyy'],
-    longDay: ['M 月 d 日 EEEE', 'EEEE d MMMM'],
+    day: ['M\u00a0月\u00a0d\u00a0日（EEEEE）', 'EEE d MMM'],
+    dayWithYear: [
+      'yyyy 年 M\u00a0月\u00a0d\u00a0日（EEEEE）',
+      'EEE d MMM yyyy',
+    ],
+    longDay: ['M\u00a0月\u00a0d\u00a0日 EEEE', 'EEEE d MMMM'],
     date: ['yyyy/M/d', 'd MMM yyyy'],
     month: ['M 月', 'MMMM'],
     weekday: ['週EEEEE', 'EEE'],

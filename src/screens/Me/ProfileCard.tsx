@@ -14,6 +14,8 @@ export function ProfileCard({profile}: {profile: Profile}) {
   const styles = useStyles();
   const region = usePlaceWords().shortRegion(useRegion());
   const provider = providerOf(profile);
+  const signedIn =
+    provider && t('me.signedInWith', {provider: PROVIDER_NAMES[provider]});
   const name = profile.displayName || t('me.unnamed');
   return (
     <Card style={styles.card}>
@@ -27,11 +29,9 @@ export function ProfileCard({profile}: {profile: Profile}) {
       <View style={styles.words}>
         <AppText variant="title">{name}</AppText>
         <AppText variant="note" color="quiet">
-          {dotted(
-            provider &&
-              t('me.signedInWith', {provider: PROVIDER_NAMES[provider]}),
-            region,
-          )}
+          {largeType && signedIn
+            ? `${signedIn}\n${region}`
+            : dotted(signedIn, region)}
         </AppText>
       </View>
     </Card>

@@ -64,7 +64,7 @@ export function ProviderButton({provider, busy, ...props}: Props) {
       style={[styles.button, {backgroundColor: ground, borderColor: edge}]}
       {...props}>
       <View aria-hidden>{busy ? <ActivityIndicator color={ink} /> : mark}</View>
-      <AppText variant="strong" centred style={{color: ink}}>
+      <AppText variant="strong" centred maxScale={1.5} style={{color: ink}}>
         {t('signIn.continueWith', {provider: PROVIDER_NAMES[provider]})}
       </AppText>
     </Touchable>

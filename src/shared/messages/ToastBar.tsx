@@ -9,6 +9,8 @@ import type {Toast} from './toasts';
 const SHOWN_MS = 5000;
 const READING_MS_PER_CHARACTER = 60;
 const ABOVE_TAB_BAR = 84;
+/** Any larger, and a toast hides half of a small screen. */
+const MAX_SCALE = 1.5;
 
 export function ToastBar({toast, onHide}: {toast: Toast; onHide(): void}) {
   const styles = useStyles();
@@ -28,7 +30,7 @@ export function ToastBar({toast, onHide}: {toast: Toast; onHide(): void}) {
     <View
       role="alert"
       style={[styles.bar, {bottom: insets.bottom + ABOVE_TAB_BAR}]}>
-      <AppText color="card" style={styles.text}>
+      <AppText color="card" maxScale={MAX_SCALE} style={styles.text}>
         {text}
       </AppText>
       {action && (
@@ -38,7 +40,7 @@ export function ToastBar({toast, onHide}: {toast: Toast; onHide(): void}) {
             onHide();
             action.onPress();
           }}>
-          <AppText variant="strong" color="accentSoft">
+          <AppText variant="strong" color="accentSoft" maxScale={MAX_SCALE}>
             {action.label}
           </AppText>
         </Touchable>
