@@ -226,3 +226,33 @@ test('a screen shows that it is loading, then offers a retry when the server fai
   }
   expect(faults).toEqual([]);
 });
+
+test('the checks find text that is clipped or overlaps', async () => {
+  const phone = await world.open('/family/member', {
+    account: await world.signIn(),
+  });
+  const label = phone.text('Weight (optional)');
+  const CLIPPED = 'clipped: Weight (optional)';
+  for (const [part, damage, fault] of [
+    [label, 'height: 10px', CLIPPED],
+    [label, 'width: 50px; white-space: nowrap; overflow: hidden', CLIPPED],
+    [
+      label.locator('..'),
+      'height: 90px; overflow: hidden',
+      'clipped: Sets the daily water goal',
+    ],
+    [
+      label,
+      'top: 80px',
+      'overlapping: Weight (optional), Sets the daily water goal',
+    ],
+    [phone.role('textbox', 'Name'), 'max-width: 50px', 'clipped: e.g. Mum'],
+  ]) {
+    const restyle = css =>
+      part.evaluate((node, to) => (node.style.cssText = to), css);
+    const sound = await part.evaluate(node => node.style.cssText);
+    await restyle(sound + damage);
+    expect(await screenFaults(phone.page)).toEqual([fault]);
+    await restyle(sound);
+  }
+});
