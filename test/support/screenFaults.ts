@@ -40,10 +40,11 @@ function layoutFaults(areas) {
     }
   }
   const pen = document.createElement('canvas').getContext('2d');
-  for (const input of shown('input[placeholder]')) {
-    const {fontSize, fontFamily} = getComputedStyle(input);
+  for (const input of shown('input:placeholder-shown')) {
+    const {fontSize, fontFamily, paddingLeft} = getComputedStyle(input);
     pen.font = `${fontSize} ${fontFamily}`;
-    if (pen.measureText(input.placeholder).width > input.clientWidth + 1) {
+    const room = input.clientWidth - parseFloat(paddingLeft);
+    if (pen.measureText(input.placeholder).width > room + 1) {
       faults.push(`clipped: ${input.placeholder}`);
     }
   }
