@@ -28,7 +28,12 @@ export function Header({title, tab, centre, right, children}: Props) {
   const insets = useSafeAreaInsets();
   const styles = useStyles();
   return (
-    <View style={[styles.header, {paddingTop: insets.top}]}>
+    <View
+      style={[
+        styles.header,
+        !children && styles.ruled,
+        {paddingTop: insets.top},
+      ]}>
       <View style={[styles.bar, tab && styles.tabBar]}>
         {!tab && (
           <IconButton
@@ -71,12 +76,9 @@ export const HeaderButton = ({
 );
 
 const useStyles = themedStyles(({colors}) => ({
-  // Without the line, a card that scrolls under the header merges with it.
-  header: {
-    borderBottomWidth: 1,
-    borderBottomColor: colors.line,
-    backgroundColor: colors.card,
-  },
+  header: {backgroundColor: colors.card},
+  // Without the line, a card that scrolls under the title merges with it.
+  ruled: {borderBottomWidth: 1, borderBottomColor: colors.line},
   bar: {
     minHeight: 60,
     flexDirection: 'row',
