@@ -25,7 +25,8 @@ test('acceptance 3: Mum at 58 kg has a goal of 1750 ml and a log of her own', as
 
   await phone.button('Add a family member').click();
   await phone.role('textbox', 'Name').fill('Mum');
-  await phone.role('textbox', 'Weight').fill('５８');
+  await phone.page.keyboard.press('Enter');
+  await phone.page.keyboard.insertText('５８');
   await phone.button('Back').click();
   await phone.button('Keep editing').click();
   await phone.button('Save').click();

@@ -1,6 +1,7 @@
 import Trash from 'lucide-react-native/icons/trash';
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {TextInput} from 'react-native';
 import {
   MAX_MEMBER_NAME_LENGTH,
   WEIGHT_KG,
@@ -40,6 +41,7 @@ export function MemberForm({id, member}: Props) {
   const [name, setName] = useState(initial.name);
   const [weight, setWeight] = useState(initial.weight);
   const [tried, setTried] = useState(false);
+  const weightInput = useRef<TextInput>(null);
   const leave = useDiscardGuard(
     name !== initial.name || weight !== initial.weight,
   );
@@ -90,10 +92,13 @@ export function MemberForm({id, member}: Props) {
               autoFocus={!member}
               defaultValue={name}
               error={tried ? nameFault : undefined}
+              returnKeyType="next"
               onChangeText={setName}
+              onSubmitEditing={() => weightInput.current?.focus()}
             />
           )}
           <TextField
+            ref={weightInput}
             label={t('family.weight')}
             unit="kg"
             inputMode="decimal"
