@@ -6,6 +6,7 @@ import {AppText} from './AppText';
 import {TextButton} from './Button';
 import {CARD_PADDING} from './Card';
 import {Icon, type IconShape} from './Icon';
+import {useStacked} from './useStacked';
 
 interface Props {
   icon: IconShape;
@@ -18,6 +19,7 @@ interface Props {
 /** A state that lasts, such as being offline, or why a save failed. */
 export function Banner({icon, tone = 'amber', title, message, action}: Props) {
   const {colors, largeType} = useTheme();
+  const stacked = useStacked(340);
   const styles = useStyles();
   useAnnounce(title ?? message);
   const {ink, ground} = TONES[tone];
@@ -25,6 +27,8 @@ export function Banner({icon, tone = 'amber', title, message, action}: Props) {
     <TextButton
       label={action.label}
       color={ink}
+      underlined
+      style={stacked && styles.actionBelow}
       onPress={() => action.onPress()}
     />
   );
@@ -44,9 +48,9 @@ export function Banner({icon, tone = 'amber', title, message, action}: Props) {
             {message}
           </AppText>
         )}
-        {largeType && button}
+        {stacked && button}
       </View>
-      {!largeType && button}
+      {!stacked && button}
     </View>
   );
 }
@@ -60,4 +64,5 @@ const useStyles = themedStyles(() => ({
     borderRadius: RADIUS,
   },
   words: {flex: 1, alignItems: 'flex-start', paddingVertical: 11},
+  actionBelow: {marginBottom: -6},
 }));

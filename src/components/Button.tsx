@@ -10,6 +10,7 @@ import {RADIUS, TOUCH, useTheme} from '../styles/theme';
 import {AppText} from './AppText';
 import {Icon, type IconShape} from './Icon';
 import {Touchable, type TouchableProps} from './Touchable';
+import {useStacked} from './useStacked';
 
 const KINDS = {
   filled: {ink: 'onBrand', ground: 'brand'},
@@ -61,18 +62,25 @@ export function Button({
   );
 }
 
-/** Buttons of equal width side by side, or stacked at large type. */
+/** Buttons of equal width side by side, or stacked where the type leaves no room. */
 export function ButtonRow({children}: ViewProps) {
-  const {largeType} = useTheme();
+  const stacked = useStacked(260);
   return (
-    <View style={[styles.buttons, !largeType && styles.sideBySide]}>
+    <View style={[styles.buttons, !stacked && styles.sideBySide]}>
       {Children.map(
         children,
-        child =>
-          child && <View style={!largeType && styles.share}>{child}</View>,
+        child => child && <View style={!stacked && styles.share}>{child}</View>,
       )}
     </View>
   );
+}
+
+interface TextButtonProps extends TouchableProps {
+  label: string;
+  icon?: IconShape;
+  color?: ColorName;
+  /** Sets it apart from text of the same colour. */
+  underlined?: boolean;
 }
 
 /** A small action in words, such as "See all" beside a heading. */
@@ -80,13 +88,17 @@ export function TextButton({
   label,
   icon,
   color = 'brand',
+  underlined,
   style,
   ...props
-}: TouchableProps & {label: string; icon?: IconShape; color?: ColorName}) {
+}: TextButtonProps) {
   return (
     <Touchable style={[styles.textButton, style]} {...props}>
       {icon && <Icon icon={icon} size={16} color={color} />}
-      <AppText variant="label" color={color}>
+      <AppText
+        variant="label"
+        color={color}
+        style={underlined && styles.underlined}>
         {label}
       </AppText>
     </Touchable>
@@ -116,4 +128,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 5,
   },
+  underlined: {textDecorationLine: 'underline'},
 });

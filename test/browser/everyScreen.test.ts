@@ -195,6 +195,19 @@ test("a guest's own tabs and a toast are sound, 320 wide at 200% type", async ()
   expect(faults).toEqual([]);
 });
 
+test('parts that sit side by side are sound just short of large type, 320 wide', async () => {
+  const account = await world.signIn();
+  const {id: reminderId} = await fillAccount(account);
+  const {visit, faults} = await startTour({
+    account,
+    reminderId,
+    width: 320,
+    fontScale: 1.35,
+  });
+  await visit(['Reminders', 'RefillForm', 'ReminderCard']);
+  expect(faults).toEqual([]);
+});
+
 test('a screen shows that it is loading, then offers a retry when the server fails', async () => {
   const {phone, faults, goTo, check} = await startTour({
     account: await world.signIn(),

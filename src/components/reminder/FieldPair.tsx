@@ -1,10 +1,10 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {useTheme} from '../../styles/theme';
+import {useStacked} from '../useStacked';
 
-/** A wide field beside a narrow one, or above it at large type. */
+/** A wide field beside a narrow one, or above it where they would not fit. */
 export function FieldPair({children}: {children: [ReactNode, ReactNode]}) {
-  return useTheme().largeType ? (
+  return useStacked(340) ? (
     children
   ) : (
     <View style={styles.pair}>

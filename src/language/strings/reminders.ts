@@ -104,7 +104,7 @@ export const reminders = {
     action: ['慢箋領藥', 'Refills'],
     title: ['慢箋領藥提醒', 'Refill reminders'],
     intro: [
-      '依慢性病連續處方箋，算出第 2、3 次領藥的日子。',
+      '依慢性病連續處方箋，算出第 2、3 次領藥日。',
       'Works out the 2nd and 3rd pickups of a refill prescription (慢性病連續處方箋).',
     ],
     printedDates: [

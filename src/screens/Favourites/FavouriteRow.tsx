@@ -1,19 +1,17 @@
 import Pin from 'lucide-react-native/icons/pin';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import type {Favourite} from '../../../domain/contract/favourite';
 import {CallButton} from '../../components/facility/CallButton';
 import {FacilityRow} from '../../components/facility/FacilityRow';
 import {LiveTags} from '../../components/facility/LiveTags';
 import {OpenStatusText} from '../../components/facility/OpenStatusText';
 import {IconButton} from '../../components/IconButton';
+import {useStacked} from '../../components/useStacked';
 import {dotted, usePlaceWords} from '../../language/usePlaceWords';
 import {useFavouriteChanges} from '../../network/favourites/useFavouriteChanges';
 import {useTheme} from '../../styles/theme';
-
-/** On a narrower phone, two buttons abreast leave the name too little room. */
-const SIDE_BY_SIDE_WIDTH = 375;
 
 interface Props {
   favourite: Favourite;
@@ -27,7 +25,7 @@ export function FavouriteRow({
   const {t} = useTranslation();
   const words = usePlaceWords();
   const {largeType} = useTheme();
-  const narrow = useWindowDimensions().width < SIDE_BY_SIDE_WIDTH;
+  const narrow = useStacked(375);
   const changes = useFavouriteChanges();
   const {id, regionCode, district} = facility;
   const toggle = pinned ? 'unpin' : 'pin';

@@ -7,17 +7,17 @@ import {Button} from '../../components/Button';
 import {Header, HeaderButton} from '../../components/Header';
 import {Footer, Screen} from '../../components/Screen';
 import {PendingBody} from '../../components/states/QueryBody';
+import {useStacked} from '../../components/useStacked';
 import {useReminders} from '../../network/reminders/useReminders';
 import {ROUTES} from '../../routes/names';
-import {useTheme} from '../../styles/theme';
 import {ReminderList} from './ReminderList';
 
 export function RemindersScreen() {
   const {t} = useTranslation();
   const {navigate} = useNavigation();
-  const {largeType} = useTheme();
+  const cramped = useStacked(310);
   const query = useReminders();
-  // At large type it goes in the header: two stacked buttons would take a quarter of a small screen.
+  // Without room for both, it goes in the header: two stacked buttons would take a quarter of a small screen.
   const refill = {
     label: t('reminders.refill.action'),
     onPress: () => navigate(ROUTES.RefillForm),
@@ -26,7 +26,7 @@ export function RemindersScreen() {
     <Screen>
       <Header
         title={t('reminders.title')}
-        right={largeType && <HeaderButton {...refill} />}
+        right={cramped && <HeaderButton {...refill} />}
       />
       {query.data ? (
         <ReminderList
@@ -39,7 +39,7 @@ export function RemindersScreen() {
       )}
       <Footer>
         <View style={styles.actions}>
-          {!largeType && (
+          {!cramped && (
             <Button
               {...refill}
               kind="tinted"
