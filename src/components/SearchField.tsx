@@ -3,12 +3,16 @@ import Search from 'lucide-react-native/icons/search';
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View, type TextInput} from 'react-native';
-import {RADIUS, themedStyles, useTheme} from '../styles/theme';
+import {RADIUS, themedStyles} from '../styles/theme';
 import {AppText} from './AppText';
 import {Icon} from './Icon';
 import {IconButton} from './IconButton';
 import {Input, type InputProps} from './TextField';
 import {Touchable, type TouchableProps} from './Touchable';
+import {useStacked} from './useStacked';
+
+/** The narrowest phone that has room for a whole prompt at ordinary type. */
+const PROMPT_FITS = 320;
 
 interface Props extends Omit<InputProps, 'ref'> {
   placeholder: string;
@@ -17,7 +21,7 @@ interface Props extends Omit<InputProps, 'ref'> {
 
 export function SearchField({placeholder, onChangeText, ...props}: Props) {
   const {t} = useTranslation();
-  const {largeType} = useTheme();
+  const cramped = useStacked(PROMPT_FITS);
   const styles = useStyles();
   const input = useRef<TextInput>(null);
   const [hasText, setHasText] = useState(Boolean(props.defaultValue));
@@ -39,7 +43,7 @@ export function SearchField({placeholder, onChangeText, ...props}: Props) {
         ref={input}
         role="searchbox"
         aria-label={placeholder}
-        placeholder={largeType ? t('search.shortPrompt') : placeholder}
+        placeholder={cramped ? t('search.shortPrompt') : placeholder}
         autoCapitalize="none"
         autoComplete="off"
         spellCheck={false}
@@ -62,13 +66,13 @@ export function SearchField({placeholder, onChangeText, ...props}: Props) {
 /** Looks like the search box, and leads to it. */
 export function SearchButton({style, ...props}: TouchableProps) {
   const {t} = useTranslation();
-  const {largeType} = useTheme();
+  const cramped = useStacked(PROMPT_FITS);
   const styles = useStyles();
   return (
     <Touchable style={[styles.field, styles.button, style]} {...props}>
       <Icon icon={Search} size={20} color="quiet" />
       <AppText color="quiet" maxScale={1.5}>
-        {t(largeType ? 'common.shortSearchPrompt' : 'common.searchPrompt')}
+        {t(cramped ? 'common.shortSearchPrompt' : 'common.searchPrompt')}
       </AppText>
     </Touchable>
   );

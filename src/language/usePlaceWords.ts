@@ -7,9 +7,9 @@ import {REGIONS, type RegionCode} from '../../domain/regions';
 import {DISTRICTS} from '../../domain/vocabulary/districts';
 import {SPECIALTIES} from '../../domain/vocabulary/specialties';
 
-/** Joins the parts of a detail line, leaving out those that are absent. */
+/** Joins the parts of a detail line, leaving out those that are absent. No line starts with a dot. */
 export const dotted = (...parts: (string | false | null | undefined)[]) =>
-  parts.filter(Boolean).join(' · ');
+  parts.filter(Boolean).join('\u00a0· ');
 
 /** Words for regions, districts and facilities in the reader's language. */
 export function usePlaceWords() {

@@ -50,7 +50,9 @@ test('acceptance 5: a booking for tomorrow is on Home, with a reminder offered 2
   await phone.button('Back').click();
   await phone.button('Done').click();
   await expect(
-    phone.button(/Tomorrow 10:00 Confirmed.*Me · Morning session · Number\s23/),
+    phone.button(
+      /Tomorrow 10:00 Confirmed.*Me\s· Morning session\s· Number\s23/,
+    ),
   ).toBeShown();
   expect(await account.backend.appointments()).toHaveLength(1);
 });

@@ -61,7 +61,7 @@ test('acceptance 11: a queue updated 15 minutes ago is grey and may be outdated'
   await setQueue({updatedAt: new Date(world.now() - 15 * MINUTE_MS)});
   const phone = await world.open(pageOf(3), {timezoneId: 'Asia/Tokyo'});
   await expect(phone.text('may be outdated')).toBeShown();
-  await expect(phone.text(/Updated 09:2\d · Taiwan time/)).toBeShown();
+  await expect(phone.text(/Updated 09:2\d\s· Taiwan time/)).toBeShown();
   expect(await colorOf(number(phone, 18))).toBe(GREY);
 });
 

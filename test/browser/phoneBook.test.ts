@@ -93,7 +93,7 @@ test('finds a number however it is asked for, dials it and remembers the call', 
     phone.button(/Lin Dental.*Changrong Rd. Sec. 2, East District/),
   ).toBeShown();
   await choose(phone, 'District', 'North District');
-  await expect(phone.text(/^1 place /)).toBeShown();
+  await expect(phone.text(/^1 place\s/)).toBeShown();
   await expect(
     phone.button(/Gongyuan Rd., North District.*Number unavailable/),
   ).toBeShown();
@@ -191,7 +191,7 @@ test('is saved unasked, and outlasts a restart with no network and a broken down
   );
   await phone.set({offline: false});
   await expect(
-    phone.text(/Updated 7 Jan 2027 · Could not refresh/),
+    phone.text(/Updated 7 Jan 2027\s· Could not refresh/),
   ).toBeShown();
   expect(await listed(phone)).toEqual(['MacKay Memorial Hospital']);
 

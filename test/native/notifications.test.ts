@@ -262,7 +262,7 @@ describe('on Android alone', () => {
     );
     expect(phone.pending()[0].notification).toMatchObject({
       title: '&lt;b>BP',
-      body: '好晴藥局 · A&amp;E<br>first',
+      body: '好晴藥局\u00a0· A&amp;E<br>first',
     });
     expect(
       phone.module.createChannel.mock.calls.map(([{name}]) => name),

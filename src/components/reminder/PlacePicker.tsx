@@ -3,6 +3,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {FacilitySummary} from '../../../domain/contract/facility';
+import {PAGE_SIZE} from '../../../domain/contract/search';
 import {dotted, usePlaceWords} from '../../language/usePlaceWords';
 import {useWhereWords} from '../../language/useWhereWords';
 import {useSearch} from '../../network/facilities/useSearch';
@@ -10,6 +11,7 @@ import {useFavourites} from '../../network/favourites/useFavourites';
 import {useDebounced} from '../../shared/hooks/useDebounced';
 import {useOrigin} from '../../shared/hooks/useWhereabouts';
 import {AppText} from '../AppText';
+import {TextButton} from '../Button';
 import {Divider} from '../Card';
 import {FacilityRow} from '../facility/FacilityRow';
 import {Icon} from '../Icon';
@@ -51,6 +53,7 @@ export function PlacePicker({onClose, ...choice}: Choice & {onClose(): void}) {
 function Favourites(choice: Choice) {
   const {t} = useTranslation();
   const query = useFavourites();
+  const [count, setCount] = useState(PAGE_SIZE);
   return (
     <>
       <OptionRow
@@ -63,10 +66,16 @@ function Favourites(choice: Choice) {
       </AppText>
       <Places
         query={query}
-        places={query.data?.map(({facility}) => facility)}
+        places={query.data?.slice(0, count).map(({facility}) => facility)}
         ifNone={t('reminders.place.noFavourites')}
         {...choice}
       />
+      {query.data && query.data.length > count && (
+        <TextButton
+          label={t('search.more')}
+          onPress={() => setCount(count + PAGE_SIZE)}
+        />
+      )}
     </>
   );
 }

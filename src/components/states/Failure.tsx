@@ -3,12 +3,14 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import {failureOf} from '../../network/failure';
 import {useOnline} from '../../shared/services';
 import {Banner} from '../Banner';
 import {Button, TextButton} from '../Button';
 import {ListRow} from '../ListRow';
 import {NoticeCard} from '../NoticeCard';
+import {useStacked} from '../useStacked';
 
 interface Props {
   error: unknown;
@@ -56,15 +58,24 @@ export function FailureNotice({
 export function FailureRow({error, onRetry}: Props) {
   const {t} = useTranslation();
   const {icon, title} = useLoadFailure(error);
-  return (
-    <ListRow
-      icon={icon}
-      tone="quiet"
-      title={title}
-      trailing={
-        <TextButton label={t('common.retry')} onPress={() => onRetry()} />
-      }
+  const stacked = useStacked(300);
+  const retry = (
+    <TextButton
+      label={t('common.retry')}
+      style={stacked && styles.retryBelow}
+      onPress={() => onRetry()}
     />
+  );
+  return (
+    <View>
+      <ListRow
+        icon={icon}
+        tone="quiet"
+        title={title}
+        trailing={!stacked && retry}
+      />
+      {stacked && retry}
+    </View>
   );
 }
 
@@ -97,3 +108,7 @@ export function SaveFailure({error}: Pick<Props, 'error'>) {
     />
   ) : null;
 }
+
+const styles = StyleSheet.create({
+  retryBelow: {alignSelf: 'flex-start', marginTop: -10, marginBottom: 6},
+});

@@ -25,7 +25,7 @@ export function Figures({
             style={styles.value}>
             {value}
           </AppText>
-          <AppText variant="note" color="quiet">
+          <AppText variant="note" color="quiet" style={styles.label}>
             {label}
           </AppText>
         </View>
@@ -51,4 +51,5 @@ const useStyles = themedStyles(({colors, largeType}) => ({
       }
     : {flexGrow: 1, flexShrink: 1, alignItems: 'center'},
   value: {flexShrink: 0},
+  label: {textAlign: largeType ? 'auto' : 'center'},
 }));

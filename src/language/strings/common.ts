@@ -21,10 +21,7 @@ export const common = {
   ],
   hasFaults: ['請先修正標示的欄位', 'Fix the marked fields'],
   listSeparator: ['、', ', '],
-  searchPrompt: [
-    '搜尋診所、藥局、醫院或電話',
-    'Clinic, pharmacy, hospital or number',
-  ],
+  searchPrompt: ['搜尋診所、藥局、醫院或電話', 'Clinic, pharmacy or hospital'],
   shortSearchPrompt: ['搜尋診所、藥局', 'Find a clinic'],
   couldNotLoad: ['暫時無法載入', 'This could not be loaded'],
   checkConnection: [

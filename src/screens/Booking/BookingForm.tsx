@@ -13,6 +13,7 @@ import {MemberChips} from '../../components/MemberChips';
 import {Body, Footer} from '../../components/Screen';
 import {Section} from '../../components/Section';
 import {SaveFailure} from '../../components/states/Failure';
+import {useStacked} from '../../components/useStacked';
 import {useMemberName} from '../../language/useMemberName';
 import {dotted} from '../../language/usePlaceWords';
 import {useVisitTime} from '../../language/useVisitTime';
@@ -21,7 +22,6 @@ import type {useBook} from '../../network/appointments/useBook';
 import {failureOf, NoReplyError} from '../../network/failure';
 import {useNow} from '../../shared/hooks/useNow';
 import {useOnline} from '../../shared/services';
-import {useTheme} from '../../styles/theme';
 import {DateStrip} from './DateStrip';
 import {SlotGrid} from './SlotGrid';
 
@@ -43,7 +43,7 @@ export function BookingForm({
   onRefresh,
 }: Props) {
   const {t} = useTranslation();
-  const {largeType} = useTheme();
+  const cramped = useStacked(320);
   const online = useOnline();
   const now = useNow();
   const visitTime = useVisitTime();
@@ -104,7 +104,7 @@ export function BookingForm({
           chosenId={slotId}
           onChoose={choosing(setSlotId)}
         />
-        {largeType && terms}
+        {cramped && terms}
       </Body>
       <Footer>
         <SaveFailure
@@ -115,7 +115,7 @@ export function BookingForm({
             <AppText variant="strong" maxScale={1.5}>
               {dotted(visitTime(slot.start), nameOf(patient))}
             </AppText>
-            {!largeType && terms}
+            {!cramped && terms}
           </View>
         )}
         <Button
