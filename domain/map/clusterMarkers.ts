@@ -13,7 +13,10 @@ import {
 } from './layer';
 import type {Viewport} from './viewport';
 
+const OUTSIDE = -1;
+
 interface Group {
+  cell: number;
   tally: Tally;
   /** Single rows and whole spans. */
   members: (number | Span)[];
@@ -53,21 +56,17 @@ function markerOf(
 function groupsByCell(
   {lats, lngs, addRow, whole}: Layer,
   {west, south, east, north}: Viewport,
-  cellOf: (lat: number, lng: number) => number,
+  {cellOf, cellCount}: ReturnType<typeof gridFor>,
 ) {
-  const groups = new Map<number, Group>();
+  const groups = new Array<Group | undefined>(cellCount);
 
   const cellAt = (lat: number, lng: number) =>
     lat >= south && lat <= north && lng >= west && lng <= east
       ? cellOf(lat, lng)
-      : null;
+      : OUTSIDE;
 
   function join(cell: number, member: number | Span) {
-    let group = groups.get(cell);
-    if (!group) {
-      group = {tally: emptyTally(), members: []};
-      groups.set(cell, group);
-    }
+    const group = (groups[cell] ??= {cell, tally: emptyTally(), members: []});
     group.members.push(member);
     return group.tally;
   }
@@ -83,14 +82,14 @@ function groupsByCell(
       return;
     }
     const corner = cellAt(tally.south, tally.west);
-    if (corner !== null && corner === cellAt(tally.north, tally.east)) {
+    if (corner !== OUTSIDE && corner === cellAt(tally.north, tally.east)) {
       addTally(join(corner, span), tally);
     } else if (halves) {
       halves.forEach(visit);
     } else {
       for (let row = first; row < first + tally.count; row++) {
         const cell = cellAt(lats[row]!, lngs[row]!);
-        if (cell !== null) {
+        if (cell !== OUTSIDE) {
           addRow(join(cell, row), row);
         }
       }
@@ -98,27 +97,27 @@ function groupsByCell(
   }
 
   visit(whole);
-  return groups;
+  return groups.filter(group => group !== undefined);
 }
 
 /** Markers whose counts add up to every place in the area. */
 export function clusterLayer(layer: Layer, area: Viewport): Marker[] {
   const grid = gridFor(area);
   // The fullest cells keep their spot, and take in neighbours that would overlap them.
-  const fullestFirst = [...groupsByCell(layer, area, grid.cellOf)].sort(
-    (a, b) => b[1].tally.count - a[1].tally.count || a[0] - b[0],
+  const fullestFirst = groupsByCell(layer, area, grid).sort(
+    (a, b) => b.tally.count - a.tally.count || a.cell - b.cell,
   );
   const kept = new Map<number, {spot: Position; group: Group}>();
-  for (const [cell, group] of fullestFirst) {
+  for (const group of fullestFirst) {
     const spot = centreOf(group.tally);
     const host = grid.neighbourSteps
-      .map(step => kept.get(cell + step))
+      .map(step => kept.get(group.cell + step))
       .find(other => other && isWithin(grid.size, spot, other.spot))?.group;
     if (host) {
       addTally(host.tally, group.tally);
       host.members = host.members.concat(group.members);
     } else {
-      kept.set(cell, {spot, group});
+      kept.set(group.cell, {spot, group});
     }
   }
   return [...kept.values()].map(({group, spot}) =>

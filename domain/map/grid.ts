@@ -10,21 +10,25 @@ const STRETCH = 1.09;
 
 const cellDegrees = (zoom: number) => MARKER_SPACING / pointsPerDegree(zoom);
 
+export const FINEST_CELL = cellDegrees(MAX_ZOOM);
+
 /** A marker gathers from three cells each way, so a group within this may never split. */
-export const INSEPARABLE_DEGREES = 3 * cellDegrees(MAX_ZOOM);
+export const INSEPARABLE_DEGREES = 3 * FINEST_CELL;
+
+export const columnOf = (lng: number, size: number) => Math.floor(lng / size);
+export const rowOf = (lat: number, size: number) =>
+  Math.floor((lat * STRETCH) / size);
 
 /** Square cells, fixed to the ground so that panning moves no cluster. */
 function gridOver(area: Viewport, size: number) {
-  const columnOf = (lng: number) => Math.floor(lng / size);
-  const rowOf = (lat: number) => Math.floor((lat * STRETCH) / size);
-  const left = columnOf(area.west);
-  const bottom = rowOf(area.south);
-  const columns = columnOf(area.east) - left + 1;
+  const left = columnOf(area.west, size);
+  const bottom = rowOf(area.south, size);
+  const columns = columnOf(area.east, size) - left + 1;
   return {
     size,
-    cellCount: columns * (rowOf(area.north) - bottom + 1),
+    cellCount: columns * (rowOf(area.north, size) - bottom + 1),
     cellOf: (lat: number, lng: number) =>
-      (rowOf(lat) - bottom) * columns + columnOf(lng) - left,
+      (rowOf(lat, size) - bottom) * columns + columnOf(lng, size) - left,
     neighbourSteps: [-columns, 0, columns].flatMap(row => [
       row - 1,
       row,

@@ -1,5 +1,6 @@
 import {FACILITY_TYPES, type FacilitySummary} from '../contract/facility';
 import type {Viewport} from './viewport';
+import {Z_ORDERS, zOrder} from './zOrder';
 
 export type Place = Pick<
   FacilitySummary,
@@ -49,8 +50,8 @@ export function addTally(sum: Tally, more: Tally) {
 }
 
 /**
- * Halves the places again and again, and tallies each part. The directory lists neighbours
- * together, so a part mostly lies in one cell of a map, or off it, and is taken or left whole.
+ * Halves the places again and again, and tallies each part. The directory lists them in
+ * Z-order, so a part mostly lies in one cell of a map, or off it, and is taken or left whole.
  */
 export function layerOf(all: readonly Place[]) {
   const places: Place[] = [];
@@ -77,6 +78,26 @@ export function layerOf(all: readonly Place[]) {
     addTally(sum, one);
   }
 
+  const orderOf = (row: number) => zOrder({lat: lats[row]!, lng: lngs[row]!});
+
+  /** The first row beyond the coarsest grid line that parts these two. */
+  function middleOf(first: number, last: number) {
+    const [from, to] = [orderOf(first), orderOf(last)];
+    if (from >= to) {
+      return (first + last + 1) >> 1;
+    }
+    let step = Z_ORDERS;
+    while (to - (to % step) <= from) {
+      step /= 2;
+    }
+    const line = to - (to % step);
+    while (last - first > 1) {
+      const row = (first + last) >> 1;
+      [first, last] = orderOf(row) < line ? [row, last] : [first, row];
+    }
+    return last;
+  }
+
   function spanOf(first: number, end: number): Span {
     const tally = emptyTally();
     if (end - first <= LONGEST_UNDIVIDED) {
@@ -85,7 +106,7 @@ export function layerOf(all: readonly Place[]) {
       }
       return {first, tally, halves: null};
     }
-    const middle = (first + end) >> 1;
+    const middle = middleOf(first, end - 1);
     const halves: Span['halves'] = [spanOf(first, middle), spanOf(middle, end)];
     halves.forEach(half => addTally(tally, half.tally));
     return {first, tally, halves};

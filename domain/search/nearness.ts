@@ -28,20 +28,6 @@ const measureFrom =
     return Math.sqrt(dx * dx + dy * dy + dz * dz);
   };
 
-/** A place along the Z-order curve. Rows sorted by it have their neighbours in their own block. */
-export function zOrder(position: Position | null): number {
-  if (!position) {
-    return -1;
-  }
-  const north = (position.lat + 90) * 1024;
-  const east = (position.lng + 180) * 1024;
-  let order = 0;
-  for (let bit = 18; bit >= 0; bit--) {
-    order = order * 4 + ((north >> bit) & 1) * 2 + ((east >> bit) & 1);
-  }
-  return order;
-}
-
 export interface Nearness {
   ofRow(row: number): number;
   /** No row of the block is nearer than this. */

@@ -6,13 +6,14 @@ import {
 } from '../contract/search';
 import {distanceKm, positionOf} from '../distance';
 import {isOpen} from '../hours';
+import {zOrder} from '../map/zOrder';
 import {DEFAULT_REGION, REGIONS} from '../regions';
 import {taiwanTime} from '../taiwanTime';
 import {bestRows} from './bestRows';
 import {CATALOGUED_FIELDS, createCatalogue} from './catalogue';
 import {match} from './match';
 import {namesOf} from './names';
-import {createNearness, zOrder} from './nearness';
+import {createNearness} from './nearness';
 import {forEachRow} from './rowSet';
 
 export interface SearchIndex {
