@@ -87,13 +87,16 @@ const regionsSwitched = (before: Checkpoint, after: Checkpoint) =>
       before.liveRegions.includes(code) !== after.liveRegions.includes(code),
   );
 
-/** What has changed since a checkpoint; without one, every facility. */
+/** What has changed since a checkpoint; without one, every facility. With no commit since, the same checkpoint comes back. */
 export async function loadChanges(
   db: Queryable,
   since?: Checkpoint,
 ): Promise<Changes> {
   // Taken first: a commit that lands meanwhile may be read twice, but is never missed.
   const checkpoint = (await db.query<Checkpoint>(CHECKPOINT)).rows[0]!;
+  if (checkpoint.snapshot === since?.snapshot) {
+    return {checkpoint: since, changed: [], removedIds: []};
+  }
   const touched = await db.query<{id: string}>(
     since ? CHANGED_IDS : 'SELECT id FROM facilities ORDER BY id',
     since && [

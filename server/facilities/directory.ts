@@ -62,6 +62,9 @@ export async function openDirectory({
 
   async function catchUp() {
     const changes = await loadChanges(db, checkpoint);
+    if (changes.checkpoint === checkpoint) {
+      return;
+    }
     queues = await followQueues(db, queues, checkpoint?.snapshot);
     apply(changes);
     checkpoint = changes.checkpoint;
