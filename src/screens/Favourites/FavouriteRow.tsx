@@ -10,7 +10,9 @@ import {OpenStatusText} from '../../components/facility/OpenStatusText';
 import {IconButton} from '../../components/IconButton';
 import {useStacked} from '../../components/useStacked';
 import {dotted, usePlaceWords} from '../../language/usePlaceWords';
+import {useWhereWords} from '../../language/useWhereWords';
 import {useFavouriteChanges} from '../../network/favourites/useFavouriteChanges';
+import {useRegion} from '../../shared/redux/hooks';
 import {useTheme} from '../../styles/theme';
 
 interface Props {
@@ -27,7 +29,11 @@ export function FavouriteRow({
   const {largeType} = useTheme();
   const narrow = useStacked(375);
   const changes = useFavouriteChanges();
-  const {id, regionCode, district} = facility;
+  const {id, regionCode} = facility;
+  const where = useWhereWords()(facility, {
+    region: regionCode !== useRegion(),
+    street: false,
+  });
   const toggle = pinned ? 'unpin' : 'pin';
 
   return (
@@ -36,10 +42,7 @@ export function FavouriteRow({
       leading={
         !largeType && handle && <View style={styles.handle}>{handle}</View>
       }
-      detail={dotted(
-        words.kind(facility),
-        district && words.district(regionCode, district),
-      )}
+      detail={dotted(words.kind(facility), where)}
       trailing={
         <View
           style={!largeType && (narrow ? styles.stacked : styles.sideBySide)}>
