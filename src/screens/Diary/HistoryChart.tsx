@@ -131,7 +131,12 @@ const useStyles = themedStyles(({colors}) => ({
     minHeight: TALLEST_BAR + DAY_LABEL + 19,
   },
   column: {flexGrow: 1, alignItems: 'center'},
-  figure: {marginBottom: 2, fontWeight: '400', backgroundColor: colors.card},
+  figure: {
+    marginBottom: 2,
+    paddingHorizontal: 3,
+    fontWeight: '400',
+    backgroundColor: colors.card,
+  },
   bar: {width: 28, minHeight: 3, marginHorizontal: 3, borderRadius: 6},
   day: {height: DAY_LABEL, justifyContent: 'flex-end'},
   lyingBar: {height: 14, minWidth: 3, marginVertical: 4, borderRadius: 6},
