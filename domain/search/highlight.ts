@@ -40,12 +40,12 @@ function runsIn(shown: string, query: Query): Run[] {
 
   function longestFrom(from: number) {
     const runs: Run[] = [];
-    let start = 0;
+    let at = 0;
     const follow = follower(steps, (to, end, cost) =>
-      runs.push({to, start, end, cost}),
+      runs.push({to, start: at, end, cost}),
     );
-    for (; start < folded.text.length; start++) {
-      follow(folded.text, sounds, from, start);
+    for (; at < folded.text.length; at++) {
+      follow(folded.text, sounds, from, at);
     }
     const isMeant = ({to, start, end, cost}: Run) =>
       isWordEdge(folded, start) &&
