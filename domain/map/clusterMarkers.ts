@@ -2,15 +2,7 @@ import {FACILITY_TYPES} from '../contract/facility';
 import type {Marker} from '../contract/markers';
 import type {Position} from '../distance';
 import {gridFor, INSEPARABLE_DEGREES, isWithin} from './grid';
-import {
-  addTally,
-  emptyTally,
-  layerOf,
-  type Layer,
-  type Place,
-  type Span,
-  type Tally,
-} from './layer';
+import {addTally, emptyTally, type Layer, type Span, type Tally} from './layer';
 import type {Viewport} from './viewport';
 
 const OUTSIDE = -1;
@@ -101,7 +93,7 @@ function groupsByCell(
 }
 
 /** Markers whose counts add up to every place in the area. */
-export function clusterLayer(layer: Layer, area: Viewport): Marker[] {
+export function clusterMarkers(layer: Layer, area: Viewport): Marker[] {
   const grid = gridFor(area);
   // The fullest cells keep their spot, and take in neighbours that would overlap them.
   const fullestFirst = groupsByCell(layer, area, grid).sort(
@@ -124,6 +116,3 @@ export function clusterLayer(layer: Layer, area: Viewport): Marker[] {
     markerOf(layer, group, spot),
   );
 }
-
-export const clusterMarkers = (places: readonly Place[], area: Viewport) =>
-  clusterLayer(layerOf(places), area);

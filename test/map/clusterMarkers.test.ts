@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import {clusterMarkers} from '../../domain/map/clusterMarkers';
+import {layerOf} from '../../domain/map/layer';
 import {savedMarkers} from '../../domain/map/savedMarkers';
 import {
   areaAround,
@@ -13,6 +14,7 @@ import {aFacility, daily} from '../support/fixtures';
 
 const TAIWAN = {west: 118, south: 21.5, east: 122.5, north: 26.5};
 
+const markersOf = (places, area) => clusterMarkers(layerOf(places), area);
 const total = markers => markers.reduce((sum, {count}) => sum + count, 0);
 const listedIds = markers =>
   markers.flatMap(({places}) => places.map(({id}) => id)).sort();
@@ -62,7 +64,7 @@ test('the counts add up to every place in the area', () => {
     fc.property(
       screens(fc.integer({min: MIN_ZOOM, max: 22})),
       ({places, area}) => {
-        expect(total(clusterMarkers(places, area))).toBe(
+        expect(total(markersOf(places, area))).toBe(
           inside(places, area).length,
         );
       },
@@ -73,7 +75,7 @@ test('the counts add up to every place in the area', () => {
 test('at the closest zoom every place is listed, once', () => {
   fc.assert(
     fc.property(screens(fc.constant(MAX_ZOOM)), ({places, area}) => {
-      expect(listedIds(clusterMarkers(places, area))).toEqual(
+      expect(listedIds(markersOf(places, area))).toEqual(
         inside(places, area)
           .map(({id}) => id)
           .sort(),
@@ -100,8 +102,8 @@ test('neighbours listed together, and so taken whole, give the same markers', ()
       const apart = copies.flatMap(copy =>
         some.map(place => copyOf(place, copy)),
       );
-      expect(plain(clusterMarkers(together, area))).toEqual(
-        plain(clusterMarkers(apart, area)),
+      expect(plain(markersOf(together, area))).toEqual(
+        plain(markersOf(apart, area)),
       );
     }),
   );
@@ -114,7 +116,7 @@ test('no two 44-point markers overlap on the screen', () => {
     fc.property(
       screens(fc.integer({min: 7, max: MAX_ZOOM})),
       ({places, area}) => {
-        const gaps = clusterMarkers(places, area).flatMap((a, index, all) =>
+        const gaps = markersOf(places, area).flatMap((a, index, all) =>
           all
             .slice(0, index)
             .map(b =>
@@ -135,7 +137,7 @@ test('no two 44-point markers overlap on the screen', () => {
 test('places at one address share a marker that lists them all, at any zoom', () => {
   const places = [aFacility(), aFacility(), aFacility({type: 'pharmacy'})];
   for (const zoom of [0, 10, 22]) {
-    expect(clusterMarkers(places, {...TAIWAN, zoom})).toEqual([
+    expect(markersOf(places, {...TAIWAN, zoom})).toEqual([
       {
         lat: 22.9905,
         lng: 120.2218,
@@ -149,16 +151,14 @@ test('places at one address share a marker that lists them all, at any zoom', ()
 
 test('a cluster that zooming splits lists nothing, and has the type that its places share', () => {
   const places = [22.99, 22.995].map(lat => aFacility({lat, type: 'pharmacy'}));
-  expect(clusterMarkers(places, {...TAIWAN, zoom: 7})).toMatchObject([
+  expect(markersOf(places, {...TAIWAN, zoom: 7})).toMatchObject([
     {count: 2, type: 'pharmacy', places: []},
   ]);
 });
 
 test('a place with no position has no marker', () => {
   const world = {west: -180, south: -90, east: 180, north: 90, zoom: 0};
-  expect(clusterMarkers([aFacility({lat: null, lng: null})], world)).toEqual(
-    [],
-  );
+  expect(markersOf([aFacility({lat: null, lng: null})], world)).toEqual([]);
 });
 
 test('all of Taiwan at street zoom gives at most 1,000 markers, and leaves nothing out', () => {
@@ -168,7 +168,7 @@ test('all of Taiwan at street zoom gives at most 1,000 markers, and leaves nothi
       lng: 118.1 + Math.floor(index / 100) * 0.043,
     }),
   );
-  const markers = clusterMarkers(places, {...TAIWAN, zoom: 22});
+  const markers = markersOf(places, {...TAIWAN, zoom: 22});
   expect(markers.length).toBeLessThanOrEqual(1000);
   expect(total(markers)).toBe(10000);
 });
@@ -206,11 +206,11 @@ describe('markers from a saved phone book', () => {
     specialties: [],
   });
   const book = openPhoneBook(packPhoneBook('TNN', [open, pharmacy]));
-  const find = filters =>
+  const find = (filters, clock = '09:00') =>
     savedMarkers(
       book,
       {...TAIWAN, zoom: 7, ...filters},
-      new Date('2027-01-07T09:00:00+08:00'),
+      new Date(`2027-01-07T${clock}:00+08:00`),
     );
 
   test.each([
@@ -221,6 +221,14 @@ describe('markers from a saved phone book', () => {
     [{openNow: true}, [open.id]],
   ])('follow %j', (filters, ids) => {
     expect(listedIds(find(filters))).toEqual(ids);
+  });
+
+  test('filter the book once for many pans, and again as the clock moves', () => {
+    const filter = jest.spyOn(book, 'filter');
+    expect(listedIds(find({openNow: true}, '11:59'))).toEqual([open.id]);
+    expect(find({openNow: true, west: 121}, '11:59')).toEqual([]);
+    expect(filter).toHaveBeenCalledTimes(1);
+    expect(find({openNow: true}, '12:00')).toEqual([]);
   });
 
   test.each([

@@ -3,6 +3,7 @@ import {markerRequest} from '../../../domain/contract/markers';
 import {parseRequest} from '../../../domain/contract/parseRequest';
 import {searchRequest} from '../../../domain/contract/search';
 import {clusterMarkers} from '../../../domain/map/clusterMarkers';
+import {layerOf} from '../../../domain/map/layer';
 import {packPhoneBook} from '../../../domain/phoneBook/packPhoneBook';
 import {REGION_CODES, REGIONS} from '../../../domain/regions';
 import {DAY_MS, taiwanInstant} from '../../../domain/taiwanTime';
@@ -61,7 +62,7 @@ export function directoryCalls(store) {
 
     markers(request) {
       const query = parseQuery(markerRequest, request);
-      return clusterMarkers(matching(query), query);
+      return clusterMarkers(layerOf(matching(query)), query);
     },
 
     facility: id => ({
