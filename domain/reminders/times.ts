@@ -10,8 +10,13 @@ export type Timing = Pick<Reminder, 'fireAt' | 'repeatDays' | 'wallClock'>;
 export type WallTime = ReturnType<typeof localTime>;
 
 /** A time that the clocks skip falls an hour later; one that they repeat is the first. */
+function atClock(day: Date, clock: string) {
+  const [hours = 0, minutes = 0] = clock.split(':').map(Number);
+  return new Date(new Date(day).setHours(hours, minutes));
+}
+
 export const instantOf = ({date, clock}: WallTime) =>
-  parseISO(`${date}T${clock}`);
+  atClock(parseISO(date), clock);
 
 export const dateAfter = (date: string, days: number) =>
   localTime(addDays(parseISO(date), days)).date;
@@ -32,9 +37,8 @@ export function timesAround(timing: Timing, now: Date) {
   }
   const {date, clock} = anchorOf(timing);
   const firstDay = parseISO(date);
-  const [hours = 0, minutes = 0] = clock.split(':').map(Number);
   const timeOf = (turn: number) =>
-    new Date(addDays(firstDay, turn * repeatDays).setHours(hours, minutes));
+    atClock(addDays(firstDay, turn * repeatDays), clock);
   const days = differenceInCalendarDays(now, firstDay);
   const turn = Math.max(0, Math.floor(days / repeatDays));
   const time = timeOf(turn);
