@@ -1,7 +1,7 @@
 import type {Response} from 'express';
 import type {QueueStatus} from '../../domain/contract/facility';
 import type {Directory} from '../facilities/directory';
-import {sendSpliced} from './sendSpliced';
+import {sendSpliced, sendSplicedItems} from './sendSpliced';
 
 type PlacedRecord = {facilityId: string | null};
 
@@ -51,10 +51,9 @@ export async function sendWithFacilities<Item extends PlacedRecord>(
   items: Item[],
   fieldsOf: (item: Item) => string = ownFields,
 ) {
-  const texts = items.map(
-    (item, index) =>
-      `${index ? '},' : '{"items":['}{${fieldsOf(item)},"facility":`,
+  sendSplicedItems(
+    response,
+    items.map(item => `${fieldsOf(item)},"facility":`),
+    await summariesOf(directory, items),
   );
-  texts.push(items.length > 0 ? '}]}' : '{"items":[]}');
-  sendSpliced(response, texts, await summariesOf(directory, items));
 }

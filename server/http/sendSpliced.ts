@@ -27,3 +27,19 @@ export function sendSpliced(
   });
   response.type('json').send(body.subarray(0, size));
 }
+
+/** Replies with `{items, ...rest}`. An item is an object's opening fields, a piece, and a closing brace. */
+export function sendSplicedItems(
+  response: Response,
+  openings: string[],
+  pieces: Uint8Array[],
+  rest: object = {},
+) {
+  const texts = openings.map(
+    (fields, index) => `${index ? '},' : ''}{${fields}`,
+  );
+  texts.push(texts.length > 0 ? '}]}' : ']}');
+  texts[0] =
+    JSON.stringify({...rest, items: []}).slice(0, -']}'.length) + texts[0];
+  sendSpliced(response, texts, pieces);
+}
