@@ -94,8 +94,11 @@ function readWithTypos(typed: string) {
   return last.query;
 }
 
-/** Splits a text into the parts that a query matches, however it was typed, and the rest. */
-export function highlight(text: string, typed: string) {
+/**
+ * Splits a text into the parts that a query matches, however it was typed, and the rest.
+ * A part under `shortest` characters is no match: one character in an address is mostly chance.
+ */
+export function highlight(text: string, typed: string, shortest = 1) {
   const query = readWithTypos(typed);
   const runs = query ? runsIn(text, query) : [];
   const parts: {text: string; matched: boolean}[] = [];
@@ -111,5 +114,6 @@ export function highlight(text: string, typed: string) {
     }
     at = next;
   }
+  parts.forEach(part => (part.matched &&= part.text.length >= shortest));
   return parts;
 }

@@ -1,4 +1,5 @@
 import type {FacilitySummary} from '../../domain/contract/facility';
+import type {RegionCode} from '../../domain/regions';
 import {usePlaceWords} from './usePlaceWords';
 
 /** "Anping" names a place by itself; "East" does not. */
@@ -7,15 +8,18 @@ const shorten = (district: string) =>
     ? district
     : district.replace(/ (District|Township)$/, '');
 
-/** Where a place is, short enough for a row, in the order that each language writes addresses. */
-export function useWhereWords() {
+/**
+ * Where a place is, short enough for a row, in the order that each language writes addresses.
+ * The assumed region goes without saying.
+ */
+export function useWhereWords(assumedRegion?: RegionCode | null) {
   const words = usePlaceWords();
   return (
     {regionCode, district, street}: FacilitySummary,
-    include: {region: boolean; street: boolean},
+    include: {street: boolean},
   ) => {
     const parts = [
-      include.region && words.shortRegion(regionCode),
+      regionCode !== assumedRegion && words.shortRegion(regionCode),
       district && shorten(words.district(regionCode, district)),
       include.street && words.street(street),
     ].filter(Boolean);

@@ -6,7 +6,7 @@ import {themedStyles} from '../../styles/theme';
 interface Props {
   text: string;
   query: string;
-  /** Shorter matches are left plain: one character in an address is mostly chance. */
+  /** Shorter matches are left plain. */
   shortest?: number;
 }
 
@@ -14,11 +14,11 @@ interface Props {
 export const Highlighted = memo(function HighlightedText({
   text,
   query,
-  shortest = 1,
+  shortest,
 }: Props) {
   const styles = useStyles();
-  return highlight(text, query).map((part, index) =>
-    part.matched && part.text.length >= shortest ? (
+  return highlight(text, query, shortest).map((part, index) =>
+    part.matched ? (
       <Text key={index} style={styles.match}>
         {part.text}
       </Text>

@@ -121,10 +121,7 @@ function Places({query, places, ifNone, chosenId, onChoose}: PlacesProps) {
       <Divider />
       <FacilityRow
         facility={place}
-        detail={dotted(
-          words.kind(place),
-          where(place, {region: true, street: true}),
-        )}
+        detail={dotted(words.kind(place), where(place, {street: true}))}
         trailing={place.id === chosenId && <Icon icon={Check} />}
         onPress={() => onChoose(place)}
       />

@@ -1,9 +1,8 @@
-import {FlashList} from '@shopify/flash-list';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {isUpcoming, soonestFirst} from '../../../domain/booking/visits';
-import {ListCell} from '../../components/ListCell';
+import {LongList} from '../../components/LongList';
 import {NoticeCard} from '../../components/NoticeCard';
 import {Body} from '../../components/Screen';
 import {SavedDataBanner} from '../../components/states/Failure';
@@ -44,10 +43,9 @@ export function VisitList({period}: {period: 'upcoming' | 'past'}) {
       </NoticeCard>
     </Body>
   ) : (
-    <FlashList
+    <LongList
       {...pull}
       data={upcoming ? visits : visits.reverse()}
-      CellRendererComponent={ListCell}
       keyExtractor={({id}) => id}
       maintainVisibleContentPosition={{disabled: true}}
       contentContainerStyle={styles.list}

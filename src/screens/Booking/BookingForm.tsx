@@ -48,7 +48,7 @@ export function BookingForm({
   const now = useNow();
   const visitTime = useVisitTime();
   const nameOf = useMemberName();
-  const where = useWhereWords()(facility, {region: true, street: true});
+  const where = useWhereWords()(facility, {street: true});
   const [date, setDate] = useState(days.find(hasPlace)?.date);
   const [slotId, setSlotId] = useState<string>();
   const [memberId, setMemberId] = useState(firstMemberId);

@@ -31,7 +31,7 @@ export function DetailsCard({facility}: {facility: KnownFacility}) {
   const tellFailure = useFailureToast();
   const words = usePlaceWords();
   const phone = words.phone(facility);
-  const where = useWhereWords()(facility, {region: true, street: true});
+  const where = useWhereWords()(facility, {street: true});
   const distance = useDistanceWords(facility);
   const {name, displayName, address, street, closed} = facility;
   const inEnglish = [doorInEnglish(address, street), where]

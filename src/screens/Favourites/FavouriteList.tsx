@@ -1,11 +1,10 @@
-import {FlashList} from '@shopify/flash-list';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {MAX_PINS, type Favourite} from '../../../domain/contract/favourite';
 import {AppText} from '../../components/AppText';
 import {RowsCard} from '../../components/Card';
-import {ListCell} from '../../components/ListCell';
+import {LongList} from '../../components/LongList';
 import {Section} from '../../components/Section';
 import {SavedDataBanner} from '../../components/states/Failure';
 import {usePullToRefresh} from '../../shared/hooks/usePullToRefresh';
@@ -51,13 +50,11 @@ export function FavouriteList({favourites, error, refetch}: Props) {
   );
 
   return (
-    <FlashList
+    <LongList
       {...pull}
       data={[TOP, ...others] as const}
-      CellRendererComponent={ListCell}
       keyExtractor={item => (item === TOP ? TOP : item.facilityId)}
       getItemType={item => (item === TOP ? TOP : 'row')}
-      drawDistance={160}
       maintainVisibleContentPosition={{disabled: true}}
       contentContainerStyle={{
         padding: GUTTER,

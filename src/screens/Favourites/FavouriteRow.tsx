@@ -29,11 +29,8 @@ export function FavouriteRow({
   const {largeType} = useTheme();
   const narrow = useStacked(375);
   const changes = useFavouriteChanges();
-  const {id, regionCode} = facility;
-  const where = useWhereWords()(facility, {
-    region: regionCode !== useRegion(),
-    street: false,
-  });
+  const {id} = facility;
+  const where = useWhereWords(useRegion())(facility, {street: false});
   const toggle = pinned ? 'unpin' : 'pin';
 
   return (

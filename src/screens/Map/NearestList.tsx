@@ -1,4 +1,3 @@
-import {FlashList} from '@shopify/flash-list';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -6,7 +5,7 @@ import type {SearchFilters} from '../../../domain/contract/search';
 import {AppText} from '../../components/AppText';
 import {Banner} from '../../components/Banner';
 import {Divider} from '../../components/Card';
-import {ListCell} from '../../components/ListCell';
+import {LongList} from '../../components/LongList';
 import {ListRow} from '../../components/ListRow';
 import {PlaceRow} from '../../components/map/PlaceRow';
 import {FailureRow} from '../../components/states/Failure';
@@ -53,10 +52,9 @@ export function NearestList({filters, mapFailed}: Props) {
   }
   return (
     <View style={styles.list}>
-      <FlashList
+      <LongList
         key={JSON.stringify(query.data.filters)}
         data={query.data.hits}
-        CellRendererComponent={ListCell}
         keyExtractor={({id}) => id}
         renderItem={({item}) => (
           <PlaceRow facility={item} queue={item.queue} origin={{lat, lng}} />

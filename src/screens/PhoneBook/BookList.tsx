@@ -1,13 +1,9 @@
 import {useScrollToTop} from '@react-navigation/native';
-import {
-  FlashList,
-  type FlashListRef,
-  type ListRenderItemInfo,
-} from '@shopify/flash-list';
+import {type FlashListRef, type ListRenderItemInfo} from '@shopify/flash-list';
 import {useLayoutEffect, useRef, type ReactElement} from 'react';
 import {Keyboard, StyleSheet, View} from 'react-native';
 import type {FacilitySummary} from '../../../domain/contract/facility';
-import {ListCell} from '../../components/ListCell';
+import {LongList} from '../../components/LongList';
 import {useLiveListings} from '../../network/regions/useLiveListings';
 import {usePullToRefresh} from '../../shared/hooks/usePullToRefresh';
 import {useRegion} from '../../shared/redux/hooks';
@@ -22,8 +18,6 @@ import type {ListContents} from './useEntries';
 
 /** Fewer are quicker to scroll through. */
 const INDEXED_FROM = 15;
-/** Every row drawn beyond the screen is drawn again at each keystroke. */
-const DRAW_DISTANCE = 160;
 
 const kindOf = (entry: Entry) =>
   typeof entry === 'number' ? 'place' : entry.kind;
@@ -52,7 +46,7 @@ export function BookList({contents, status, footer, onRefresh}: Props) {
       calledAt={calledAt}
       query={text}
       live={live?.get(facility.id)}
-      elsewhere={facility.regionCode !== region}
+      bookRegion={region}
       besideIndex={indexed}
     />
   );
@@ -87,13 +81,11 @@ export function BookList({contents, status, footer, onRefresh}: Props) {
           }
         />
       )}
-      <FlashList
+      <LongList
         ref={list}
         data={entries}
         renderItem={renderEntry}
-        CellRendererComponent={ListCell}
         getItemType={kindOf}
-        drawDistance={DRAW_DISTANCE}
         // The list holds its first visible row in place by key, which must not outlast a new filter.
         keyExtractor={entry => `${id} ${keyOf(entry)}`}
         stickyHeaderIndices={headings}

@@ -3,6 +3,7 @@ import {View} from 'react-native';
 import type {FacilitySummary} from '../../../domain/contract/facility';
 import type {LiveListing} from '../../../domain/contract/region';
 import {localTime} from '../../../domain/localTime';
+import type {RegionCode} from '../../../domain/regions';
 import {AppText} from '../../components/AppText';
 import {Divider} from '../../components/Card';
 import {FacilityRow} from '../../components/facility/FacilityRow';
@@ -21,7 +22,7 @@ interface Props {
   live?: LiveListing;
   calledAt?: string;
   /** A favourite or a recent call can be in another region than the book's. */
-  elsewhere: boolean;
+  bookRegion: RegionCode;
   besideIndex: boolean;
 }
 
@@ -31,12 +32,12 @@ export const BookRow = memo(function PlaceInBook({
   query,
   live,
   calledAt,
-  elsewhere,
+  bookRegion,
   besideIndex,
 }: Props) {
   const words = usePlaceWords();
   const styles = useStyles();
-  const where = useWhereWords()(facility, {region: elsewhere, street: true});
+  const where = useWhereWords(bookRegion)(facility, {street: true});
 
   return (
     <View style={[styles.row, besideIndex && styles.besideIndex]}>

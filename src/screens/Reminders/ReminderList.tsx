@@ -1,4 +1,3 @@
-import {FlashList} from '@shopify/flash-list';
 import Bell from 'lucide-react-native/icons/bell';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -6,7 +5,7 @@ import type {Reminder} from '../../../domain/contract/reminder';
 import type {Listed} from '../../../domain/reminders/groups';
 import {AppText} from '../../components/AppText';
 import {CARD_PADDING, Divider} from '../../components/Card';
-import {ListCell} from '../../components/ListCell';
+import {LongList} from '../../components/LongList';
 import {NoticeCard} from '../../components/NoticeCard';
 import {Body} from '../../components/Screen';
 import {SavedDataBanner} from '../../components/states/Failure';
@@ -54,13 +53,11 @@ export function ReminderList({reminders, error, refetch}: Props) {
     );
   }
   return (
-    <FlashList
+    <LongList
       {...pull}
       data={lines}
-      CellRendererComponent={ListCell}
       keyExtractor={line => (isRow(line) ? line.reminder.id : line)}
       getItemType={line => (isRow(line) ? 'row' : 'heading')}
-      drawDistance={160}
       maintainVisibleContentPosition={{disabled: true}}
       contentContainerStyle={styles.list}
       ListHeaderComponentStyle={styles.banners}

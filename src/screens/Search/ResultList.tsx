@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {FlashList, type FlashListRef} from '@shopify/flash-list';
+import {type FlashListRef} from '@shopify/flash-list';
 import {hashKey} from '@tanstack/react-query';
 import MessageSquarePlus from 'lucide-react-native/icons/message-square-plus';
 import {useLayoutEffect, useRef} from 'react';
@@ -10,7 +10,7 @@ import type {SearchHit} from '../../../domain/contract/search';
 import {urgencyOf} from '../../../domain/search/urgency';
 import {Button} from '../../components/Button';
 import {CARD_PADDING, Divider, RowsCard} from '../../components/Card';
-import {ListCell} from '../../components/ListCell';
+import {LongList} from '../../components/LongList';
 import {ListRow} from '../../components/ListRow';
 import {LocateChip} from '../../components/LocateChip';
 import {FailureRow, SavedDataBanner} from '../../components/states/Failure';
@@ -55,10 +55,9 @@ export function ResultList({results, search, origin, onChoose}: Props) {
   };
 
   return (
-    <FlashList
+    <LongList
       ref={list}
       data={hits}
-      CellRendererComponent={ListCell}
       keyExtractor={hit => hit.id}
       renderItem={({item, index}) => (
         <View

@@ -31,8 +31,7 @@ export const ResultRow = memo(function Result({
   const words = usePlaceWords();
   const {street, distanceKm} = hit;
   const phone = words.phone(hit);
-  const where = useWhereWords()(hit, {
-    region: hit.regionCode !== standingIn,
+  const where = useWhereWords(standingIn)(hit, {
     street: isAskedFor(street ?? '', q, TELLING),
   });
 

@@ -61,7 +61,7 @@ export function UrgentHelp({
     />
   );
   // Whoever types a place means near that place.
-  const where = hits[0] ? whereOf(hits[0], {region: true, street: false}) : '';
+  const where = hits[0] ? whereOf(hits[0], {street: false}) : '';
   if (isAnyNear(hits) || isAskedFor(where, q, SHORTEST_PLACE_NAME[language])) {
     return holidayBanner;
   }

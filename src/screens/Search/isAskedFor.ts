@@ -2,6 +2,4 @@ import {highlight} from '../../../domain/search/highlight';
 
 /** Whether the query matches a run of at least `shortest` characters of the text. */
 export const isAskedFor = (text: string, query: string, shortest: number) =>
-  highlight(text, query).some(
-    part => part.matched && part.text.length >= shortest,
-  );
+  highlight(text, query, shortest).some(part => part.matched);
