@@ -132,18 +132,16 @@ test('pages follow one another with no repeat or gap, also after one fails', asy
 
   const seen = new Set();
   let retries = 0;
-  await phone.page.mouse.move(150, 500);
   await expect(async () => {
-    const names = await listed(phone);
+    const names = await listed(phone, {scrollOn: true});
     expect(new Set(names).size).toBe(names.length);
     names.forEach(name => seen.add(name));
-    if (await phone.button('Try again').isVisible()) {
+    // The button is in the page before it is on screen, and an early click would scroll past unseen rows.
+    if (seen.size === 40 && (await phone.button('Try again').isVisible())) {
       retries++;
       await phone.button('Try again').click();
+      await expect(phone.button('Try again')).toBeGone();
     }
-    await phone
-      .button(`Call ${[...seen].at(-1)},`)
-      .evaluate(button => button.scrollIntoView());
     return [...seen];
   }).toBecome(Array.from({length: 45}, (_, n) => `Eye ${n}`));
   expect(retries).toBe(1);

@@ -1,16 +1,21 @@
-/** The places in the list in front, top first, by their call buttons. FlashList's order in the page is not the visual one. */
-export const listed = phone =>
+/**
+ * The places in the list in front, top first, by their call buttons. FlashList's order in the page is not the visual one.
+ * `scrollOn` goes to the last in the same step, before the list can recycle its row.
+ */
+export const listed = (phone, {scrollOn = false} = {}) =>
   phone
     .button(/^(Call |打電話給).+[,，] ?\d \d/)
-    .evaluateAll(buttons =>
-      buttons
-        .sort(
-          (a, b) => a.getBoundingClientRect().y - b.getBoundingClientRect().y,
-        )
-        .map(
-          ({ariaLabel}) => /^(?:Call |打電話給)(.+)[,，]/.exec(ariaLabel)[1],
-        ),
-    );
+    .evaluateAll((buttons, scroll) => {
+      buttons.sort(
+        (a, b) => a.getBoundingClientRect().y - b.getBoundingClientRect().y,
+      );
+      if (scroll) {
+        buttons.at(-1)?.scrollIntoView();
+      }
+      return buttons.map(
+        ({ariaLabel}) => /^(?:Call |打電話給)(.+)[,，]/.exec(ariaLabel)[1],
+      );
+    }, scrollOn);
 
 /** Picks a value behind a filter's chip. */
 export async function choose(phone, filter, value) {
