@@ -15,12 +15,16 @@ const atlas: Topology<Record<'counties' | 'towns' | 'villages', Areas>> =
   );
 const {counties, towns, villages} = atlas.objects;
 
-const borders = (areas: Areas, level: number, minZoom: number): MapFeature => ({
-  layer: 'boundary',
-  minZoom,
-  geometry: mesh(atlas, areas, (a, b) => a !== b),
-  properties: {admin_level: level},
-});
+/** A feature for each line, so that a block of tiles is cut from only those near it. */
+const borders = (areas: Areas, level: number, minZoom: number) =>
+  mesh(atlas, areas, (a, b) => a !== b).coordinates.map(
+    (coordinates): MapFeature => ({
+      layer: 'boundary',
+      minZoom,
+      geometry: {type: 'LineString', coordinates},
+      properties: {admin_level: level},
+    }),
+  );
 
 const labels = (
   areas: Areas,
@@ -87,8 +91,8 @@ function tints(areas: Areas, kind: string, minZoom: number): MapFeature[] {
 
 /** The borders and names that every map has. */
 export const administrativeFeatures = (): MapFeature[] => [
-  borders(counties, 4, 5),
-  borders(towns, 7, 9),
+  ...borders(counties, 4, 5),
+  ...borders(towns, 7, 9),
   ...labels(counties, 5, county),
   ...labels(towns, 9, district),
   ...labels(villages, 12, village),
@@ -103,7 +107,7 @@ export const baseContent = (): MapContent => ({
     ...tints(counties, 'suburb', 5),
     ...tints(towns, 'suburb', 9),
     ...tints(villages, 'neighbourhood', 11),
-    borders(villages, 9, 11),
+    ...borders(villages, 9, 11),
     ...administrativeFeatures(),
   ],
   maxZoom: 12,
