@@ -1,6 +1,12 @@
 import {setUpWorld} from '../support/browser';
 import {daily} from '../support/fixtures';
-import {choose, inputMethod, listed, watchFor} from '../support/lists';
+import {
+  choose,
+  inputMethod,
+  listed,
+  scrollTo,
+  watchFor,
+} from '../support/lists';
 
 const EVERY_SESSION = 2 ** 21 - 1;
 const SEARCHES = '**/api/facilities?*';
@@ -130,21 +136,20 @@ test('pages follow one another with no repeat or gap, also after one fails', asy
   await expect(phone.button(/^Call Eye 0,/)).toBeShown();
   await phone.page.route(/page=3/, route => route.abort(), {times: 1});
 
-  const seen = new Set();
-  let retries = 0;
-  await expect(async () => {
-    const names = await listed(phone, {scrollOn: true});
-    expect(new Set(names).size).toBe(names.length);
-    names.forEach(name => seen.add(name));
-    // The button is in the page before it is on screen, and an early click would scroll past unseen rows.
-    if (seen.size === 40 && (await phone.button('Try again').isVisible())) {
-      retries++;
-      await phone.button('Try again').click();
-      await expect(phone.button('Try again')).toBeGone();
+  const all = Array.from({length: 45}, (_, n) => `Eye ${n}`);
+  // Rows are recycled and drawn ahead as the list moves, so each stretch is given time to settle.
+  async function scrollThrough(names) {
+    for (let at = 0; at < names.length; at += 4) {
+      await expect(async () => {
+        await scrollTo(phone, names[at]);
+        const drawn = await listed(phone);
+        return drawn.slice(drawn.indexOf(names[at])).slice(0, 5);
+      }).toBecome(names.slice(at, at + 5));
     }
-    return [...seen];
-  }).toBecome(Array.from({length: 45}, (_, n) => `Eye ${n}`));
-  expect(retries).toBe(1);
+  }
+  await scrollThrough(all.slice(0, 40));
+  await phone.button('Try again').click();
+  await scrollThrough(all.slice(39));
   await expect(phone.button(/Report a missing clinic/)).toBeShown();
 });
 

@@ -1,21 +1,24 @@
-/**
- * The places in the list in front, top first, by their call buttons. FlashList's order in the page is not the visual one.
- * `scrollOn` goes to the last in the same step, before the list can recycle its row.
- */
-export const listed = (phone, {scrollOn = false} = {}) =>
+/** The places in the list in front, top first, by their call buttons. FlashList's order in the page is not the visual one. */
+export const listed = phone =>
   phone
     .button(/^(Call |打電話給).+[,，] ?\d \d/)
-    .evaluateAll((buttons, scroll) => {
-      buttons.sort(
-        (a, b) => a.getBoundingClientRect().y - b.getBoundingClientRect().y,
-      );
-      if (scroll) {
-        buttons.at(-1)?.scrollIntoView();
-      }
-      return buttons.map(
-        ({ariaLabel}) => /^(?:Call |打電話給)(.+)[,，]/.exec(ariaLabel)[1],
-      );
-    }, scrollOn);
+    .evaluateAll(buttons =>
+      buttons
+        .sort(
+          (a, b) => a.getBoundingClientRect().y - b.getBoundingClientRect().y,
+        )
+        .map(
+          ({ariaLabel}) => /^(?:Call |打電話給)(.+)[,，]/.exec(ariaLabel)[1],
+        ),
+    );
+
+/** Finds a place's row and scrolls in one step, before the list can recycle it. */
+export const scrollTo = ({page}, name) =>
+  page.evaluate(
+    label =>
+      document.querySelector(`[aria-label^="${label}"]`)?.scrollIntoView(),
+    `Call ${name},`,
+  );
 
 /** Picks a value behind a filter's chip. */
 export async function choose(phone, filter, value) {
