@@ -34,31 +34,41 @@ async function update(
   }
 }
 
-/** Resolves once there is a map to show. Streets follow in the background. */
-export async function prepareMap({
-  dataFolder,
-  log,
-  mapFolder = MAP_FOLDER,
-}: {
+interface Options {
   dataFolder: string | null;
   log: Log;
   mapFolder?: string;
-}) {
-  await Promise.all([
-    buildPage(mapFolder),
-    installTiles({
-      mapFolder,
-      source: BASE,
-      isNeeded: () => !installedTiles(mapFolder),
-    }),
-  ]);
+}
+
+/** Resolves once there are tiles to show. Streets follow in the background. */
+export async function prepareTiles({
+  dataFolder,
+  log,
+  mapFolder,
+}: Required<Options>) {
+  await installTiles({
+    mapFolder,
+    source: BASE,
+    isNeeded: () => !installedTiles(mapFolder),
+  });
   const stopping = new AbortController();
   const updated = update(mapFolder, sourceIn(dataFolder), log, stopping.signal);
   return {
-    folder: mapFolder,
     async stop() {
       stopping.abort();
       await updated;
     },
   };
+}
+
+/** The tiles, and the page that shows them. */
+export async function prepareMap({
+  mapFolder = MAP_FOLDER,
+  ...options
+}: Options) {
+  const [{stop}] = await Promise.all([
+    prepareTiles({...options, mapFolder}),
+    buildPage(mapFolder),
+  ]);
+  return {folder: mapFolder, stop};
 }

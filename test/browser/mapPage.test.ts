@@ -1,9 +1,8 @@
 import path from 'node:path';
 import {pathToFileURL} from 'node:url';
 import {launchChromium} from '../../dev/launchChromium';
-import {buildPage} from '../../map/build/buildPage';
+import {buildPage, MAP_FOLDER} from '../../map/build/buildPage';
 import {installTiles} from '../../map/build/installTiles';
-import {prepareMap} from '../../map/build/prepareMap';
 import {paletteFor} from '../../map/page/style/palette';
 import {scratchFolder, writeForeignTiles} from '../map/mapFiles';
 
@@ -100,9 +99,7 @@ async function openFromFiles(folder) {
 }
 
 test('land, sea and labels draw from local files alone, in light and dark', async () => {
-  const {folder, stop} = await prepareMap({dataFolder: null, log() {}});
-  await stop();
-  const {page, post, colourAt, faults} = await openFromFiles(folder);
+  const {page, post, colourAt, faults} = await openFromFiles(MAP_FOLDER);
   await expect(() => colourAt(AT_SEA)).toBecome(paletteFor(false).water);
   expect(await colourAt(INLAND)).not.toBe(paletteFor(false).water);
   await expect(page.getByText('©')).toBeShown();

@@ -1,7 +1,7 @@
 import {cpSync, readdirSync, statSync} from 'node:fs';
 import path from 'node:path';
 import {installedTiles, installTiles} from '../../map/build/installTiles';
-import {prepareMap} from '../../map/build/prepareMap';
+import {prepareMap, prepareTiles} from '../../map/build/prepareMap';
 import {scratchFolder, write, writeForeignTiles, writeLayers} from './mapFiles';
 
 const scratch = scratchFolder();
@@ -27,7 +27,7 @@ async function prepareFully(options) {
   const outcome = new Promise(resolve => {
     log = line => line.includes('in the background') || resolve(line);
   });
-  await prepareMap({...options, log});
+  await prepareTiles({...options, log});
   return outcome;
 }
 
@@ -59,7 +59,7 @@ test('streets are swapped in whole, and a current map is then left alone', async
 
   const before = writeTimes(options.mapFolder);
   await prepareMap(options);
-  await prepareMap({...options, dataFolder: null});
+  await prepareTiles({...options, dataFolder: null});
   expect(options.log).not.toHaveBeenCalled();
   expect(writeTimes(options.mapFolder)).toEqual(before);
 
@@ -72,7 +72,7 @@ test('streets are swapped in whole, and a current map is then left alone', async
 
 test('stopping keeps the base map and leaves nothing behind', async () => {
   const options = setUp('stopped');
-  const {stop} = await prepareMap(options);
+  const {stop} = await prepareTiles(options);
   await stop();
   expect(options.log.mock.calls).toEqual([
     [expect.stringContaining('in the background')],
@@ -89,7 +89,7 @@ test('tiles that were dropped in are not replaced', async () => {
     source: {kind: 'imported', folder},
     isNeeded: () => true,
   });
-  await prepareMap(options);
+  await prepareTiles(options);
   expect(options.log).not.toHaveBeenCalled();
   expect(installedTiles(options.mapFolder).kind).toBe('imported');
 });

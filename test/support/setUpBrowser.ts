@@ -9,9 +9,8 @@ import {afterRun} from './tearDown';
 
 const run = promisify(execFile);
 
-/** Builds the dev page once for the run, with React's warnings left in, and the map if there is none. */
-export default async function setUpBrowser() {
-  await setUpDatabase();
+/** With React's warnings left in. */
+async function buildDevPage() {
   const folder = await mkdtemp(path.join(tmpdir(), 'zhenhao-page-'));
   afterRun(() => rm(folder, {recursive: true}));
   await run(
@@ -20,6 +19,13 @@ export default async function setUpBrowser() {
     {env: {...process.env, NODE_ENV: 'development'}},
   );
   process.env.TEST_PAGE = folder;
-  const map = await prepareMap({dataFolder: null, log() {}});
-  await map.stop();
+}
+
+/** Builds the dev page once for the run, and the map if there is none. */
+export default async function setUpBrowser() {
+  await setUpDatabase();
+  await Promise.all([
+    buildDevPage(),
+    prepareMap({dataFolder: null, log() {}}).then(map => map.stop()),
+  ]);
 }
