@@ -1,19 +1,22 @@
 import path from 'node:path';
-import {formatPhone} from '../../../domain/phone/formatPhone';
-import {HOSPITALS} from '../../../domain/vocabulary/hospitals';
-import {SPECIALTIES} from '../../../domain/vocabulary/specialties';
-import {loadPlaces} from '../../../server/importer/store';
-import {createTestDatabase} from '../../support/database';
-import {
-  dataFolder,
-  describeOnRealData,
-  readCases,
-} from '../../support/realData';
-import {startCommand} from './command';
+import {gzipSync} from 'node:zlib';
+import {isAnswered} from '../../bench/search/isAnswered';
+import {formatPhone} from '../../domain/phone/formatPhone';
+import {openPhoneBook} from '../../domain/phoneBook/openPhoneBook';
+import {packPhoneBook} from '../../domain/phoneBook/packPhoneBook';
+import {createSearchIndex} from '../../domain/search/searchIndex';
+import {HOSPITALS} from '../../domain/vocabulary/hospitals';
+import {SPECIALTIES} from '../../domain/vocabulary/specialties';
+import {loadChanges} from '../../server/facilities/changes';
+import {loadPlaces} from '../../server/importer/store';
+import {createTestDatabase} from '../support/database';
+import {dataFolder, describeOnRealData, readCases} from '../support/realData';
+import {startCommand} from './importer/command';
 
 describeOnRealData('the archived directory', () => {
   let database;
-  let places;
+  /** As the importer stores them, and as the server serves them. */
+  let places, facilities;
   const where = check => places.filter(check);
 
   beforeAll(async () => {
@@ -23,6 +26,7 @@ describeOnRealData('the archived directory', () => {
     );
     await startCommand('import', files, {DATABASE_URL: database.url}).ended;
     places = [...(await loadPlaces(database.db)).values()];
+    facilities = (await loadChanges(database.db)).changed;
   });
   afterAll(() => database.drop());
 
@@ -70,5 +74,25 @@ describeOnRealData('the archived directory', () => {
     expect(
       where(place => place.type === 'hospital' && HOSPITALS[place.id]).length,
     ).toBe(Object.keys(HOSPITALS).length);
+  });
+
+  test('every model-labelled query has its answer in the top three', () => {
+    const index = createSearchIndex(facilities);
+    const missed = readCases('search.json').filter(question => {
+      const {hits} = index.search(question, new Date());
+      return !isAnswered(
+        question,
+        hits.map(hit => hit.facility.id),
+        facilities,
+      );
+    });
+    expect(missed).toEqual([]);
+  });
+
+  test("New Taipei's phone book fits a slow line and one row of Android's storage", () => {
+    const json = packPhoneBook('NWT', facilities);
+    expect(openPhoneBook(json).size).toBe(4689);
+    expect(gzipSync(json).length).toBeLessThan(300_000);
+    expect(Buffer.byteLength(json)).toBeLessThan(1_500_000);
   });
 });
