@@ -2,6 +2,7 @@ import path from 'node:path';
 import express from 'express';
 import {launchChromium} from '../../dev/launchChromium';
 import {listen} from '../../server/listen';
+import {newHandset, SWITCHED_OFF} from './handset';
 import {openPhone} from './phone';
 import {startTestServer} from './server';
 
@@ -18,18 +19,17 @@ export function setUpWorld({at = START, ...options} = {}) {
   let browser;
   let site;
   const phones = [];
+  const spareHandsets = [];
   const world = {
     now: () => new Date(Date.now() + offset),
 
     /** See openPhone for the options. */
     async open(address = '/', phoneOptions = {}) {
-      const phone = await openPhone(
-        browser,
-        `http://127.0.0.1:${site.port}`,
-        world.now(),
-        phoneOptions,
-      );
-      phones.push(phone);
+      const handset =
+        spareHandsets.pop() ??
+        (await newHandset(browser, `http://127.0.0.1:${site.port}`));
+      const phone = await openPhone(handset, world.now(), phoneOptions);
+      phones.push({...phone, handset});
       await phone.page.goto(address);
       return phone;
     },
@@ -51,6 +51,7 @@ export function setUpWorld({at = START, ...options} = {}) {
     browser = await launchChromium();
     Object.assign(world, await startTestServer({...options, now: world.now}));
     const pages = express()
+      .get(SWITCHED_OFF, (_, response) => response.send(''))
       .get('/api/dev/state', (_, response) =>
         response.json({sample: true, simulated: false, madeUpPhones: []}),
       )
@@ -70,7 +71,10 @@ export function setUpWorld({at = START, ...options} = {}) {
     world.setClock(at);
     const opened = phones.splice(0);
     const complaints = opened.flatMap(phone => phone.complaints);
-    await Promise.all(opened.map(({page}) => page.context().close()));
+    for (const {handset} of opened) {
+      await handset.wipe();
+      spareHandsets.push(handset);
+    }
     expect(complaints).toEqual([]);
   });
 

@@ -18,8 +18,7 @@ const stateRow = fields =>
  * the other options are the dev panel's (see dev/browser/phoneSettings.ts).
  */
 export async function openPhone(
-  browser,
-  baseURL,
+  {page, baseURL, prepare},
   time,
   {
     account,
@@ -31,20 +30,14 @@ export async function openPhone(
     ...settings
   },
 ) {
-  const context = await browser.newContext({
-    baseURL,
-    timezoneId,
-    locale: 'en',
-    viewport: {width, height},
-    permissions: ['clipboard-read', 'clipboard-write'],
-  });
-  context.setDefaultTimeout(WAIT_MS);
-  await context.clock.install({time});
-
+  page.setDefaultTimeout(WAIT_MS);
   const profile = await account?.backend.changeProfile({regionCode: region});
-  await context.addInitScript(
-    rows => localStorage.length === 0 && Object.assign(localStorage, rows),
-    {
+  await prepare({
+    time,
+    timezoneId,
+    width,
+    height,
+    storage: {
       'dev:phone': JSON.stringify(settings),
       'state:preferences': stateRow({region}),
       ...(account && {
@@ -56,9 +49,8 @@ export async function openPhone(
       }),
       ...storage,
     },
-  );
+  });
 
-  const page = await context.newPage();
   const complaints = [];
   page.on('pageerror', error => complaints.push(error.stack));
   page.on('console', message => {
@@ -69,7 +61,7 @@ export async function openPhone(
       complaints.push(message.text());
     }
   });
-  context.on('request', request => {
+  page.on('request', request => {
     if (/^https?:/.test(request.url()) && !request.url().startsWith(baseURL)) {
       complaints.push(`A request left the test's server: ${request.url()}`);
     }
