@@ -17,28 +17,23 @@ const APP_ES_MODULES = [
   'react-redux',
 ];
 
+// Each use of a global is slow in Jest's sandbox, unless it is handed in.
+const sandboxInjectedGlobals = ['Array', 'JSON', 'Math', 'Number', 'Object'];
+
+const ESBUILD = '<rootDir>/test/support/esbuildTransform.js';
+
 const onNode = {
+  sandboxInjectedGlobals,
   testEnvironment: 'node',
-  transform: {
-    '\\.(ts|m?js)$': [
-      'babel-jest',
-      {
-        configFile: false,
-        presets: [
-          ['@babel/preset-env', {targets: {node: 'current'}}],
-          '@babel/preset-typescript',
-        ],
-      },
-    ],
-  },
+  transform: {'\\.(ts|m?js)$': ESBUILD},
   transformIgnorePatterns: untransformedExcept(NODE_ES_MODULES),
   setupFiles: ['<rootDir>/test/support/seedProperties.ts'],
 };
 
 module.exports = {
   testTimeout: 60000,
-  // Jest's default would leave one of two cores idle; more than four would use up PostgreSQL's connections.
-  maxWorkers: Math.min(availableParallelism(), 4),
+  // A spare worker runs while another waits for PostgreSQL or Chromium; more than four would use up PostgreSQL's connections.
+  maxWorkers: Math.min(availableParallelism() + 1, 4),
   projects: [
     {
       ...onNode,
@@ -55,8 +50,13 @@ module.exports = {
     {
       displayName: 'app',
       preset: '@react-native/jest-preset',
+      sandboxInjectedGlobals,
       testMatch: ['<rootDir>/test/{app,native}/**/*.test.{ts,tsx}'],
-      transform: {'\\.mjs$': 'babel-jest'},
+      // Babel takes the app, as it does for a phone, and the libraries written in Flow.
+      transform: {
+        'node_modules/(?!@?react-native(-config)?/).+\\.(tsx?|js)$': ESBUILD,
+        '\\.mjs$': 'babel-jest',
+      },
       transformIgnorePatterns: untransformedExcept([
         ...APP_ES_MODULES,
         ...NODE_ES_MODULES,
