@@ -16,7 +16,7 @@ const byRank = (a: Ranked, b: Ranked) =>
 export function bestRows(
   {candidates, costOf, favoured}: Match,
   isAllowed: (row: number) => boolean,
-  {ofRow, ofBlock, nearestBlock}: Nearness,
+  {ofRow, ofBlock, nearBlock}: Nearness,
   count: number,
 ): number[] {
   let kept: Ranked[] = [];
@@ -62,11 +62,11 @@ export function bestRows(
 
   // Outwards from the origin, so that the reach shrinks early.
   for (let step = 0; step < candidates.length; step++) {
-    if (nearestBlock + step < candidates.length) {
-      visit(nearestBlock + step);
+    if (nearBlock + step < candidates.length) {
+      visit(nearBlock + step);
     }
-    if (nearestBlock - step > 0) {
-      visit(nearestBlock - step - 1);
+    if (nearBlock - step > 0) {
+      visit(nearBlock - step - 1);
     }
   }
   trim();

@@ -89,21 +89,24 @@ function withSpecialty(found: Match, {by}: Catalogue, given: string): Match {
   };
 }
 
-function matchCriteria(catalogue: Catalogue, criteria: Criteria): Match {
+function withFilters(
+  found: Match,
+  catalogue: Catalogue,
+  criteria: Criteria,
+): Match {
   const {by} = catalogue;
-  const result = matchText(catalogue, criteria.q ?? '');
   for (const facet of ['type', 'region', 'district'] as const) {
     const value = criteria[facet];
     if (value) {
-      keepRows(result.candidates, by[facet]().rowsOf([value]));
+      keepRows(found.candidates, by[facet]().rowsOf([value]));
     }
   }
   if (criteria.emergency) {
-    keepRows(result.candidates, by.service().rowsOf(['emergency']));
+    keepRows(found.candidates, by.service().rowsOf(['emergency']));
   }
   return criteria.specialty
-    ? withSpecialty(result, catalogue, criteria.specialty)
-    : result;
+    ? withSpecialty(found, catalogue, criteria.specialty)
+    : found;
 }
 
 const withExtraCost = (
@@ -136,13 +139,14 @@ function withNamesakes(
 /** The one matcher behind search, the map and the phone book. Hours change too often to be catalogued, so `placeAt` gives them. */
 export function match(
   catalogue: Catalogue,
-  {q = '', ...filters}: Criteria,
+  criteria: Criteria,
   placeAt: (row: number) => Place,
   now: Date,
 ): Match {
+  const {q = '', emergency} = criteria;
   const {when, rest} = readWhen(q);
-  let found = matchCriteria(catalogue, {...filters, q: rest});
-  const isEmergency = filters.emergency || found.asksForEmergency;
+  let found = withFilters(matchText(catalogue, rest), catalogue, criteria);
+  const isEmergency = emergency || found.asksForEmergency;
   if (isEmergency) {
     found = withExtraCost(found, row => {
       const place = placeAt(row);

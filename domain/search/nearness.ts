@@ -8,6 +8,8 @@ type Point = [x: number, y: number, z: number];
 /** Makes a place with no position the farthest from anywhere. */
 const OUT_IN_SPACE: Point = [9, 9, 9];
 const ROUNDING_MARGIN = 1e-12;
+/** Blocks in a row lie together, so one in this many is enough to find where to start. */
+const SAMPLING_STRIDE = 4;
 
 function onGlobe({lat, lng}: Position): Point {
   const north = (lat * Math.PI) / 180;
@@ -32,7 +34,7 @@ export interface Nearness {
   ofRow(row: number): number;
   /** No row of the block is nearer than this. */
   ofBlock(block: number): number;
-  nearestBlock: number;
+  nearBlock: number;
 }
 
 export function createNearness(positions: (Position | null)[]) {
@@ -55,19 +57,19 @@ export function createNearness(positions: (Position | null)[]) {
 
   return (origin: Position): Nearness => {
     const toCentre = measureFrom(onGlobe(origin), centres);
-    let nearestBlock = 0;
+    let nearBlock = 0;
     let least = Infinity;
-    for (let block = 0; block < radii.length; block++) {
+    for (let block = 0; block < radii.length; block += SAMPLING_STRIDE) {
       const length = toCentre(block);
       if (length < least) {
         least = length;
-        nearestBlock = block;
+        nearBlock = block;
       }
     }
     return {
       ofRow: measureFrom(onGlobe(origin), rows),
       ofBlock: block => toCentre(block) - radii[block]!,
-      nearestBlock,
+      nearBlock,
     };
   };
 }
