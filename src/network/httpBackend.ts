@@ -1,6 +1,6 @@
 import type {AxiosRequestConfig} from 'axios';
 import type {ConnectBackend} from './Backend';
-import {createHttpClient, type HttpOptions} from './httpClient';
+import {AS_TEXT, createHttpClient, type HttpOptions} from './httpClient';
 
 const NOT_MODIFIED = 304;
 
@@ -27,7 +27,7 @@ export const httpBackend =
           path`/regions/${region}/phone-book`,
           {
             headers: etag ? {'If-None-Match': etag} : {},
-            responseType: 'text',
+            ...AS_TEXT,
             // The largest region takes far longer than 10 s on one bar of signal.
             timeout: 90_000,
             validateStatus: status => status === 200 || status === NOT_MODIFIED,

@@ -1,4 +1,8 @@
-import axios, {AxiosError, type CreateAxiosDefaults} from 'axios';
+import axios, {
+  AxiosError,
+  type AxiosRequestConfig,
+  type CreateAxiosDefaults,
+} from 'axios';
 import {
   ApiError,
   STATUS_OF_ERROR,
@@ -10,6 +14,13 @@ import {NoReplyError} from './failure';
 const TIMEOUT_MS = 10_000;
 
 export type HttpOptions = Pick<CreateAxiosDefaults, 'baseURL' | 'adapter'>;
+
+/** Leaves a success unparsed. A refusal is still read, for its code. */
+export const AS_TEXT: AxiosRequestConfig = {
+  responseType: 'text',
+  transformResponse: (text, headers, status = 0) =>
+    status >= 400 && headers.hasContentType(/json/) ? JSON.parse(text) : text,
+};
 
 type ErrorReply = {error?: {code: ErrorCode; message: string}} | undefined;
 

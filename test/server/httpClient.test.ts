@@ -2,6 +2,7 @@ import {setTimeout as pause} from 'node:timers/promises';
 import {AxiosError} from 'axios';
 import express from 'express';
 import {listen} from '../../server/listen';
+import {httpBackend} from '../../src/network/httpBackend';
 import {createHttpClient} from '../../src/network/httpClient';
 
 const onRefused = jest.fn();
@@ -10,6 +11,14 @@ let site, client;
 beforeAll(async () => {
   const impostor = express()
     .get('/silent', () => {})
+    .get('/regions/TNN/phone-book', (_, response) =>
+      response
+        .status(503)
+        .json({error: {code: 'database_away', message: 'Away.'}}),
+    )
+    .get('/regions/TPE/phone-book', (_, response) =>
+      response.status(502).send('<html>Bad gateway</html>'),
+    )
     .get('/:status', (request, response) =>
       response.status(Number(request.params.status)).send('<html>Wi-Fi</html>'),
     );
@@ -33,6 +42,12 @@ test.each([
     expect(onRefused).not.toHaveBeenCalled();
   },
 );
+
+test("a refused phone book keeps the server's reason, though the book comes as text", async () => {
+  const {phoneBook} = httpBackend({baseURL: client.defaults.baseURL})(null);
+  await expect(phoneBook('TNN')).rejects.toMatchObject({code: 'database_away'});
+  await expect(phoneBook('TPE')).rejects.toMatchObject({code: 'internal'});
+});
 
 test('a time-out is told from being offline, also when it comes as a network error', async () => {
   await expect(client.get('/silent', {timeout: 20})).rejects.toMatchObject({
