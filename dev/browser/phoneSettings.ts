@@ -7,6 +7,7 @@ export interface PhoneSettings {
   offline: boolean;
   location: PermissionStatus;
   notifications: PermissionStatus;
+  exactAlarms: boolean;
   /** Null when the phone gets no fix. */
   position: Position | null;
   fontScale: number;
@@ -29,6 +30,7 @@ const read = (): PhoneSettings => ({
   offline: false,
   location: 'askable',
   notifications: 'askable',
+  exactAlarms: true,
   position: POSITIONS.Taipei,
   fontScale: 1,
   dark: null,

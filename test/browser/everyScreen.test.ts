@@ -208,6 +208,38 @@ test('parts that sit side by side are sound just short of large type, 320 wide',
   expect(faults).toEqual([]);
 });
 
+test('the warnings of late alarms and of a cancelled visit are sound, 320 wide at 200% type', async () => {
+  const account = await world.signIn();
+  const {id: reminderId, facilityId, fireAt} = await fillAccount(account);
+  const [{id: appointmentId}] = await account.backend.appointments();
+  await account.backend.saveReminder(reminderId, {
+    type: 'appointment',
+    title: '外婆回診',
+    facilityId,
+    appointmentId,
+    fireAt,
+  });
+  await account.backend.cancelAppointment(appointmentId);
+  const {phone, goTo, check, faults} = await startTour({
+    account,
+    reminderId,
+    notifications: 'granted',
+    exactAlarms: false,
+    ...CRAMPED,
+  });
+
+  await goTo('ReminderCard');
+  await expect(phone.text(/cancelled/)).toBeShown();
+  await check('ReminderCard');
+
+  await goTo('Reminders');
+  await expect(phone.button('Open settings')).toBeShown();
+  await check('Reminders');
+  await phone.set({exactAlarms: true});
+  await expect(phone.button('Open settings')).toBeGone();
+  expect(faults).toEqual([]);
+});
+
 test('a screen shows that it is loading, then offers a retry when the server fails', async () => {
   const {phone, faults, goTo, check} = await startTour({
     account: await world.signIn(),

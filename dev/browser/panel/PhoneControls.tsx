@@ -24,6 +24,11 @@ export const PhoneControls = () => (
     <Setting label="Position" name="position" options={POSITIONS} />
     <Setting label="Notifications" name="notifications" options={PERMISSIONS} />
     <Setting
+      label="Exact alarms"
+      name="exactAlarms"
+      options={{Allowed: true, Denied: false}}
+    />
+    <Setting
       label="Language"
       name="languageTag"
       options={{"The browser's": null, 繁體中文: 'zh-TW', English: 'en'}}
