@@ -23,7 +23,14 @@ export const marker = z.object({
   count: z.int(),
   type: facilityType.nullable().describe('Null when its places differ in type'),
   places: z
-    .array(z.object({id: facilityId, type: facilityType, name: z.string()}))
+    .array(
+      z.object({
+        id: facilityId,
+        type: facilityType,
+        name: z.string(),
+        nameEn: z.string(),
+      }),
+    )
     .describe(
       'Every place at this spot; empty for a cluster that zooming splits',
     ),

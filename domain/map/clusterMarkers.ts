@@ -41,7 +41,12 @@ function markerOf(
           ? places[member]!
           : places.slice(member.first, member.first + member.tally.count),
       )
-      .map(({id, type, displayName}) => ({id, type, name: displayName})),
+      .map(({id, type, displayName, nameEn}) => ({
+        id,
+        type,
+        name: displayName,
+        nameEn,
+      })),
   };
 }
 

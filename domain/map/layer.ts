@@ -4,7 +4,7 @@ import {Z_ORDERS, zOrder} from './zOrder';
 
 export type Place = Pick<
   FacilitySummary,
-  'id' | 'type' | 'displayName' | 'lat' | 'lng'
+  'id' | 'type' | 'displayName' | 'nameEn' | 'lat' | 'lng'
 >;
 
 /** All that a marker needs to know of some places. */

@@ -10,7 +10,7 @@ const world = setUpWorld({
   live: ['TNN'],
   facilities: [
     {lat, lng, listed: true, hours: daily('08:00', '12:00')},
-    {name: MARKUP, type: 'pharmacy', lat: lat + 0.002, lng},
+    {name: MARKUP, nameEn: MARKUP, type: 'pharmacy', lat: lat + 0.002, lng},
     {name: '一樓診所', lat, lng: lng - 0.002},
     {name: '二樓診所', lat, lng: lng - 0.002},
     {name: '青田醫院', type: 'hospital', regionCode: 'TPE', ...IN_TAIPEI},
@@ -38,7 +38,7 @@ test('acceptance 10: with location denied, the map centres on the region and mar
     updatedAt: world.now(),
   });
   const phone = await world.open('/map', {location: 'denied'});
-  const marker = markerOf(phone, '晴禾小兒科診所, Clinic');
+  const marker = markerOf(phone, /^Qinghe .+, Clinic$/);
   await expect(isCentred(phone, marker)).toBecome(true);
   await expect(markerOf(phone, `${MARKUP}, Pharmacy`)).toBeShown();
   expect(
@@ -73,7 +73,7 @@ test('opening the map asks for the location, goes there on a first start, and ca
   await phone.answer('Allow');
   const dot = phone.page.frameLocator('iframe').locator('.position');
   await expect(isCentred(phone, dot)).toBecome(true);
-  await markerOf(phone, '晴禾小兒科診所, Clinic').hover();
+  await markerOf(phone, /^Qinghe .+, Clinic$/).hover();
 
   await phone.page.mouse.down();
   await phone.page.mouse.move(60, 250, {steps: 2});
@@ -96,7 +96,7 @@ test('offline, clusters and the sheet come from the saved phone book', async () 
   }
   await markerOf(phone, '4 places, zoom in').click();
   await phone.button('Zoom in').click();
-  await markerOf(phone, '晴禾小兒科診所, Clinic').click();
+  await markerOf(phone, /^Qinghe .+, Clinic$/).click();
   await expect(phone.role('dialog').getByText('Open until 12:00')).toBeShown();
 });
 

@@ -24,7 +24,7 @@ test.each([
 test('any name crosses the bridge unchanged', () => {
   fc.assert(
     fc.property(fc.string({unit: 'binary'}), name => {
-      const places = [{id: '1', type: 'clinic', name}];
+      const places = [{id: '1', type: 'clinic', name, nameEn: name}];
       const message = {
         type: 'markers',
         markers: [

@@ -143,7 +143,12 @@ test('places at one address share a marker that lists them all, at any zoom', ()
         lng: 120.2218,
         count: 3,
         type: null,
-        places: places.map(({id, type, name}) => ({id, type, name})),
+        places: places.map(({id, type, name, nameEn}) => ({
+          id,
+          type,
+          name,
+          nameEn,
+        })),
       },
     ]);
   }

@@ -56,14 +56,14 @@ test.each([
 });
 
 test('only the area asked for is given', async () => {
-  const {id, name} = server.facilities[2];
+  const {id, name, nameEn} = server.facilities[2];
   expect(await server.guest.markers({...TAIWAN, south: 24})).toEqual([
     {
       lat: 25.04,
       lng: 121.55,
       count: 1,
       type: 'pharmacy',
-      places: [{id, name, type: 'pharmacy'}],
+      places: [{id, name, nameEn, type: 'pharmacy'}],
     },
   ]);
 });

@@ -6,6 +6,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import type {Marker} from '../../../domain/contract/markers';
 import type {SearchFilters} from '../../../domain/contract/search';
 import type {Position} from '../../../domain/distance';
+import {usePlaceWords} from '../../language/usePlaceWords';
 import {useMarkers} from '../../network/map/useMarkers';
 import {useWhereabouts} from '../../shared/hooks/useWhereabouts';
 import {useServices} from '../../shared/services';
@@ -32,6 +33,7 @@ interface Props {
 /** Every place that passes the filters, on the map, with the sheet that a marker opens. */
 export function FacilityMap({filters, focus, onUnavailable, children}: Props) {
   const {t} = useTranslation();
+  const {spokenName} = usePlaceWords();
   const {MapFrame} = useServices();
   const {largeType} = useTheme();
   const styles = useStyles();
@@ -61,7 +63,7 @@ export function FacilityMap({filters, focus, onUnavailable, children}: Props) {
     return number > 1
       ? t('map.marker.together', {number})
       : t('map.marker.place', {
-          name: place.name,
+          name: spokenName({...place, displayName: place.name}),
           type: t(`facility.type.${place.type}`),
         });
   }

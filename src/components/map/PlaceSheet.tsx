@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {AccessibilityInfo, ScrollView, View} from 'react-native';
 import Modal from 'react-native-modal';
 import type {Marker} from '../../../domain/contract/markers';
+import {usePlaceWords} from '../../language/usePlaceWords';
 import {ROUTES} from '../../routes/names';
 import {GUTTER, themedStyles, useTheme} from '../../styles/theme';
 import {AppText} from '../AppText';
@@ -33,6 +34,7 @@ export function PlaceSheet({
   onHeight,
 }: Props) {
   const {t} = useTranslation();
+  const {spokenName} = usePlaceWords();
   const navigation = useNavigation();
   const styles = useStyles();
   const [first] = places;
@@ -40,7 +42,9 @@ export function PlaceSheet({
   const mayScroll = useTheme().largeType || several;
   const title = several
     ? t('map.marker.together', {number: places.length})
-    : (first?.name ?? '');
+    : first
+      ? spokenName({...first, displayName: first.name})
+      : '';
   const closeButton = (
     <IconButton
       icon={X}
