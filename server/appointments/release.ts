@@ -35,9 +35,10 @@ type Patients = [userId: string, memberId: string | undefined];
 const VISITS = `SELECT id FROM appointments
   WHERE user_id = $1 AND member_id = coalesce($2, member_id)`;
 
+/** Gives no row when there is no visit. */
 const lockVisits = statement<Patients>(
   'lock-visits',
-  `SELECT lock_bookings(ARRAY(${VISITS}))`,
+  `SELECT lock_bookings(array_agg(id)) FROM (${VISITS}) visit HAVING count(*) > 0`,
 );
 
 const deleteFutureVisits = statement<[...Patients, now: Date]>(
@@ -61,7 +62,10 @@ export async function releaseVisits(
   {userId, memberId}: {userId: string; memberId?: string},
   now: Date,
 ) {
-  await lockVisits(client, userId, memberId);
+  const locked = await lockVisits(client, userId, memberId);
+  if (locked.length === 0) {
+    return;
+  }
   await deleteFutureVisits(client, userId, memberId, now);
   if (memberId) {
     await unlinkReminders(client, userId, memberId);
