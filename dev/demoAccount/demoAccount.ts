@@ -1,6 +1,6 @@
 import type {Provider} from '../../domain/contract/account';
-import {findOrCreateProfile} from '../../server/account/profiles';
 import type {Database} from '../../server/database/pool';
+import {signInAs} from '../signInAs';
 import {takeTurns} from '../takeTurns';
 import {addFamily, addWater} from './family';
 import {addFavourites, findPlaces} from './favourites';
@@ -16,11 +16,12 @@ export const prepareDemoAccount = (
   now: Date,
 ) =>
   takeTurns(db, async client => {
-    const {id: userId} = await findOrCreateProfile(client, {
+    const {profile} = await signInAs(client, {
       authUid: `${provider}:${DEMO_LOGIN.subject}`,
       displayName: DEMO_LOGIN.name,
       regionCode: 'TNN',
     });
+    const userId = profile.id;
     const family = await addFamily(client, userId);
     const places = await findPlaces(client);
     await addWater(client, family, now);

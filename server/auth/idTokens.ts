@@ -2,14 +2,11 @@ import {errors, jwtVerify, type JWTPayload, type JWTVerifyGetKey} from 'jose';
 import type {Provider, SignInRequest} from '../../domain/contract/account';
 import {ApiError} from '../../domain/contract/errors';
 import type {ServerServices} from '../context';
-import type {Queryable} from '../database/pool';
-import {statement} from '../database/statement';
 import {PROVIDER_RULES} from './providers';
-import {sha256} from './sha256';
 
 const CLOCK_TOLERANCE_SECONDS = 30;
 
-const refusal = (reason: string) =>
+export const idTokenRefused = (reason: string) =>
   new ApiError('invalid_id_token', `The ID token was refused: ${reason}.`);
 
 /** Tells keys that could not be fetched from a key that the provider does not have. */
@@ -55,35 +52,19 @@ export async function verifyIdToken(
     currentDate: services.now(),
     clockTolerance: CLOCK_TOLERANCE_SECONDS,
   }).catch((error: unknown) => {
-    throw error instanceof errors.JOSEError ? refusal(error.message) : error;
+    throw error instanceof errors.JOSEError
+      ? idTokenRefused(error.message)
+      : error;
   });
 
   if (typeof payload.sub !== 'string' || !payload.sub) {
-    throw refusal('it names nobody');
+    throw idTokenRefused('it names nobody');
   }
   if (!nonce && rules.needsNonce) {
-    throw refusal('its nonce must be sent with it');
+    throw idTokenRefused('its nonce must be sent with it');
   }
   if (nonce && payload.nonce !== rules.nonceClaim(nonce)) {
-    throw refusal('the nonce does not match');
+    throw idTokenRefused('the nonce does not match');
   }
   return payload;
-}
-
-const insertUsedToken = statement<
-  [claimsHash: Buffer, expiry?: number],
-  {isNew: true}
->(
-  'insert-used-token',
-  `INSERT INTO used_id_tokens (claims_hash, expires_at) VALUES ($1, to_timestamp($2))
-   ON CONFLICT DO NOTHING RETURNING true AS "isNew"`,
-);
-
-/** A token is known by its claims, because one signature can be respelt as other valid ones. */
-export async function spendIdToken(client: Queryable, claims: JWTPayload) {
-  const claimsHash = sha256(JSON.stringify(claims));
-  const [added] = await insertUsedToken(client, claimsHash, claims.exp);
-  if (!added) {
-    throw refusal('it has been used before');
-  }
 }

@@ -1,15 +1,10 @@
 import {Router} from 'express';
-import {
-  profile,
-  signInRequest,
-  type SignInReply,
-} from '../../domain/contract/account';
+import {profile, signInRequest} from '../../domain/contract/account';
 import {parseRequest} from '../../domain/contract/parseRequest';
-import {findOrCreateProfile} from '../account/profiles';
 import type {ServerContext} from '../context';
-import {inTransaction} from '../database/pool';
-import {spendIdToken, verifyIdToken} from './idTokens';
-import {endSession, startSession} from './sessions';
+import {verifyIdToken} from './idTokens';
+import {endSession} from './sessions';
+import {signIn} from './signIn';
 
 /** A name that cannot be stored must not keep its owner out. */
 const claimedName = profile.shape.displayName.catch('');
@@ -20,17 +15,12 @@ export function authRoutes(context: ServerContext): Router {
   router.post('/auth/session', async (request, response) => {
     const proof = parseRequest(signInRequest, request.body);
     const claims = await verifyIdToken(context, proof);
-    const reply: SignInReply = await inTransaction(context.db, async client => {
-      await spendIdToken(client, claims);
-      const owner = await findOrCreateProfile(client, {
-        authUid: `${proof.provider}:${claims.sub}`,
-        displayName: claimedName.parse(claims.name) || proof.displayName || '',
-        regionCode: proof.regionCode,
-      });
-      const token = await startSession(client, owner.id, context.now());
-      return {token, profile: owner};
-    });
-    response.json(reply);
+    const person = {
+      authUid: `${proof.provider}:${claims.sub}`,
+      displayName: claimedName.parse(claims.name) || proof.displayName || '',
+      regionCode: proof.regionCode,
+    };
+    response.json(await signIn(context.db, claims, person, context.now()));
   });
 
   router.delete('/auth/session', async (request, response) => {

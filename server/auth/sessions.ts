@@ -3,7 +3,6 @@ import type {IncomingMessage} from 'node:http';
 import {ApiError} from '../../domain/contract/errors';
 import {DAY_MS} from '../../domain/taiwanTime';
 import type {ServerContext} from '../context';
-import type {Queryable} from '../database/pool';
 import {statement} from '../database/statement';
 import {sha256} from './sha256';
 
@@ -12,13 +11,6 @@ const LIFETIME_MS = 180 * DAY_MS;
 
 type SessionStore = Pick<ServerContext, 'db' | 'now'>;
 type Request = Pick<IncomingMessage, 'headers'>;
-
-const insertSession = statement<
-  [tokenHash: Buffer, userId: string, expiresAt: Date]
->(
-  'insert-session',
-  'INSERT INTO sessions (token_hash, user_id, expires_at) VALUES ($1, $2, $3)',
-);
 
 const selectSession = statement<
   [tokenHash: Buffer],
@@ -50,15 +42,10 @@ export const bearerTokenOf = ({headers}: Request) =>
 
 const unauthorized = () => new ApiError('unauthorized', 'Sign in first.');
 
-/** Returns the new session's token, of which only a hash is kept. */
-export async function startSession(
-  client: Queryable,
-  userId: string,
-  now: Date,
-): Promise<string> {
+/** Only the token's hash is to be kept. */
+export function newSession(now: Date) {
   const token = randomBytes(32).toString('base64url');
-  await insertSession(client, sha256(token), userId, expiryFrom(now));
-  return token;
+  return {token, tokenHash: sha256(token), expiresAt: expiryFrom(now)};
 }
 
 /** Finds a live session's owner. Use extends the session, with one write a day at most. */

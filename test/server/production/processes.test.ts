@@ -1,9 +1,8 @@
 import {randomUUID} from 'node:crypto';
 import {readFileSync} from 'node:fs';
 import {setTimeout as pause} from 'node:timers/promises';
+import {signInAs} from '../../../dev/signInAs';
 import {DAY_MS} from '../../../domain/taiwanTime';
-import {findOrCreateProfile} from '../../../server/account/profiles';
-import {startSession} from '../../../server/auth/sessions';
 import {inTransaction} from '../../../server/database/pool';
 import {call, refusal} from '../../support/call';
 import {
@@ -44,15 +43,12 @@ const addPeople = count =>
   inTransaction(database.db, async client => {
     const people = [];
     while (people.length < count) {
-      const {id} = await findOrCreateProfile(client, {authUid: randomUUID()});
+      const {token, profile} = await signInAs(client, {authUid: randomUUID()});
       const {rows} = await client.query(
         'SELECT id FROM members WHERE owner_id = $1',
-        [id],
+        [profile.id],
       );
-      people.push({
-        token: await startSession(client, id, new Date()),
-        memberId: rows[0].id,
-      });
+      people.push({token, memberId: rows[0].id});
     }
     return people;
   });
