@@ -116,6 +116,16 @@ test('land, sea and labels draw from local files alone, in light and dark', asyn
   expect(await hasDrawn('Hualien')()).toBe(false);
   await post({type: 'look', look: {...LOOK, english: true}});
   await expect(hasDrawn('Hualien')).toBecome(true);
+
+  const spot = {lat: 23.5, lng: 121};
+  const place = {id: '1', type: 'clinic', name: '晴禾', nameEn: 'Qinghe97'};
+  expect(await hasDrawn(place.nameEn)()).toBe(false);
+  await post({type: 'focus', positions: [spot]});
+  await post({
+    type: 'markers',
+    markers: [{...spot, count: 1, type: 'clinic', places: [place], label: ''}],
+  });
+  await expect(hasDrawn(place.name + place.nameEn)).toBecome(true);
   expect(faults).toEqual([]);
   await page.close();
 });

@@ -12,12 +12,19 @@ import {supplyImages} from './images';
 import {DEVICE_FONTS, labelLayers, MARKER_SOURCE} from './labelLayers';
 import {paletteFor, type Palette} from './palette';
 
+/** Named as the tiles' features are. In English the name on the sign stays, above its translation. */
+const labelOf = ({type, name, nameEn}: Marker['places'][number]) => ({
+  type,
+  name,
+  name_en: `${name}\n${nameEn}`,
+});
+
 const pointsOf = (markers: Marker[]): FeatureCollection => ({
   type: 'FeatureCollection',
-  features: markers.map(({lat, lng, count, places}) => ({
+  features: markers.map(({lat, lng, count, places: [place]}) => ({
     type: 'Feature',
     geometry: {type: 'Point', coordinates: [lng, lat]},
-    properties: count === 1 ? {...places[0]} : {},
+    properties: place && count === 1 ? labelOf(place) : {},
   })),
 });
 
