@@ -6,7 +6,6 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import type {Marker} from '../../../domain/contract/markers';
 import type {SearchFilters} from '../../../domain/contract/search';
 import type {Position} from '../../../domain/distance';
-import {usePlaceWords} from '../../language/usePlaceWords';
 import {useMarkers} from '../../network/map/useMarkers';
 import {useWhereabouts} from '../../shared/hooks/useWhereabouts';
 import {useServices} from '../../shared/services';
@@ -19,6 +18,7 @@ import {useMapCamera} from './useMapCamera';
 import {useMapLook} from './useMapLook';
 import {useMapPage, useTellPage} from './useMapPage';
 import {useSelection} from './useSelection';
+import {useSpotName} from './useSpotName';
 
 interface Props {
   filters: SearchFilters;
@@ -33,7 +33,7 @@ interface Props {
 /** Every place that passes the filters, on the map, with the sheet that a marker opens. */
 export function FacilityMap({filters, focus, onUnavailable, children}: Props) {
   const {t} = useTranslation();
-  const {spokenName} = usePlaceWords();
+  const nameOf = useSpotName();
   const {MapFrame} = useServices();
   const {largeType} = useTheme();
   const styles = useStyles();
@@ -56,16 +56,15 @@ export function FacilityMap({filters, focus, onUnavailable, children}: Props) {
     select(markers.find(marker => marker.places[0]?.id === id));
   }
 
-  function labelOf({count: number, places: [place]}: Marker) {
+  function labelOf({count: number, places: here}: Marker) {
+    const [place] = here;
     if (!place) {
       return t('map.marker.cluster', {number});
     }
+    const name = nameOf(here);
     return number > 1
-      ? t('map.marker.together', {number})
-      : t('map.marker.place', {
-          name: spokenName({...place, displayName: place.name}),
-          type: t(`facility.type.${place.type}`),
-        });
+      ? name
+      : t('map.marker.place', {name, type: t(`facility.type.${place.type}`)});
   }
 
   const position = useWhereabouts().whereabouts?.position ?? null;

@@ -5,7 +5,6 @@ import {useTranslation} from 'react-i18next';
 import {AccessibilityInfo, ScrollView, View} from 'react-native';
 import Modal from 'react-native-modal';
 import type {Marker} from '../../../domain/contract/markers';
-import {usePlaceWords} from '../../language/usePlaceWords';
 import {ROUTES} from '../../routes/names';
 import {GUTTER, themedStyles, useTheme} from '../../styles/theme';
 import {AppText} from '../AppText';
@@ -14,6 +13,7 @@ import {Divider} from '../Card';
 import {IconButton} from '../IconButton';
 import {floatingShadow} from './floatingShadow';
 import {PlaceSummary} from './PlaceSummary';
+import {useSpotName} from './useSpotName';
 
 interface Props {
   places: Marker['places'];
@@ -34,17 +34,12 @@ export function PlaceSheet({
   onHeight,
 }: Props) {
   const {t} = useTranslation();
-  const {spokenName} = usePlaceWords();
   const navigation = useNavigation();
   const styles = useStyles();
   const [first] = places;
   const several = places.length > 1;
   const mayScroll = useTheme().largeType || several;
-  const title = several
-    ? t('map.marker.together', {number: places.length})
-    : first
-      ? spokenName({...first, displayName: first.name})
-      : '';
+  const title = useSpotName()(places);
   const closeButton = (
     <IconButton
       icon={X}
