@@ -143,6 +143,7 @@ test('pages follow one another with no repeat or gap, also after one fails', asy
       await expect(async () => {
         await scrollTo(phone, names[at]);
         const drawn = await listed(phone);
+        expect(new Set(drawn).size).toBe(drawn.length);
         return drawn.slice(drawn.indexOf(names[at])).slice(0, 5);
       }).toBecome(names.slice(at, at + 5));
     }
